@@ -1,0 +1,59 @@
+import { toFieldName } from "@voltdocket/domain/columns";
+import pg from "pg";
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Values leave the database in the form that the API and domain/ use. Numerics already come as strings.
+const PARSERS = {
+  [DATE]: (text) => text,
+  [INT8]: Number,
+  [TIMESTAMPTZ]: (text) => parseTimestamp(text).toISOString(),
+};
+const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) };
+
+function queriesOn(client) {
+  async function all(sql, params) {
+    const { rows, fields } = await client.query({ text: sql, values: params, rowMode: "array" });
+    const names = fields.map((field) => toFieldName(field.name));
+    return rows.map((values) => {
+      const row = {};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    });
+  }
+  return {
+    all,
+    get: async (sql, params) => (await all(sql, params))[0] ?? null,
+    run: async (sql, params) => (await client.query(sql, params)).rowCount,
+  };
+}
+
+/** `all` and `get` give rows with camelCase keys; `run` gives the number of rows changed. */
+export function connectDatabase({ url, poolSize, log }) {
+  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: 10_000, types });
+  // A connection that PostgreSQL drops fails its query and is replaced. Unheard, the event would end the process.
+  const noteLoss = (error) => log.warn({ reason: error.message }, "Lost a database connection");
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", noteLoss));
+
+  /** Resolves only after the commit. `tx.client` is the driver's own client, for COPY. */
+  async function transaction(work, { readOnly = false } = {}) {
+    const client = await pool.connect();
+    try {
+      await client.query(readOnly ? "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY" : "BEGIN");
+      const result = await work({ ...queriesOn(client), client });
+      await client.query("COMMIT");
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query("ROLLBACK").then(
+        () => client.release(),
+        (failure) => client.release(failure),
+      );
+      throw error;
+    }
+  }
+
+  return { ...queriesOn(pool), transaction, close: () => pool.end() };
+}
