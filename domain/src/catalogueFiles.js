@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { PRICE_KINDS } from "./articles.js";
+
+const MB = 1024 * 1024;
+
+export const FILE_LIMITS = {
+  files: 200,
+  deliveryBytes: 1024 * MB,
+  articles: 2_000_000,
+  workbookBytes: 30 * MB,
+  unpackedWorkbookBytes: 250 * MB,
+  columns: 1024,
+  customerFileBytes: 10 * MB,
+  customerRows: 50_000,
+};
+
+export const SEPARATORS = [";", "\t", "|", ","];
+export const CHARACTER_SETS = ["utf-8", "windows-1252", "cp850", "macintosh", "utf-16le", "utf-16be"];
+export const DECIMAL_MARKS = [",", "."];
+
+/** What a list's prices are divided by: 100 for prices written in cents. */
+export const PRICE_SCALES = [1, 100, 1000, 10_000];
+
+export const PRICE_LIST_FIELDS = [
+  "articleNo",
+  "text",
+  "text2",
+  "unit",
+  "price",
+  "netPrice",
+  "priceBasis",
+  "ean",
+  "manufacturerNo",
+  "keywords",
+  "mainGroup",
+  "subGroup",
+];
+
+export const CUSTOMER_LIST_FIELDS = [
+  "number",
+  "name",
+  "firstName",
+  "lastName",
+  "siteLabel",
+  "street",
+  "houseNumber",
+  "postcode",
+  "city",
+];
+
+const columnIndex = z
+  .int()
+  .min(0)
+  .max(FILE_LIMITS.columns - 1);
+
+/** Corrections to how a table is read. Whatever is left out is recognised from the file. */
+const tableOptions = (fields) =>
+  z.object({
+    sheet: z.string().max(100),
+    separator: z.enum(SEPARATORS),
+    characterSet: z.enum(CHARACTER_SETS),
+    // 0 means that the table has no headings.
+    headingLine: z.int().min(0).max(10_000),
+    columns: z.partialRecord(z.enum(fields), columnIndex),
+  });
+
+export const customerListOptions = tableOptions(CUSTOMER_LIST_FIELDS).partial();
+
+export const priceListOptions = tableOptions(PRICE_LIST_FIELDS)
+  .extend({ priceScale: z.literal(PRICE_SCALES), decimalMark: z.enum(DECIMAL_MARKS), priceKind: z.enum(PRICE_KINDS) })
+  .partial();
