@@ -64,7 +64,7 @@ CREATE TABLE suppliers (
   company_id uuid NOT NULL REFERENCES companies,
   name text NOT NULL,
   -- The clerk's corrections to the last price list that was used.
-  list_options jsonb NOT NULL DEFAULT '{}',
+  remembered_options json,
   -- Rises with every change to the supplier's articles, which shows that an import's check is out of date.
   revision integer NOT NULL DEFAULT 0,
   article_count integer NOT NULL DEFAULT 0,
@@ -135,7 +135,7 @@ CREATE TABLE releases (
   state text NOT NULL DEFAULT 'releasing' CHECK (state IN ('releasing', 'released', 'failed')),
   progress real NOT NULL DEFAULT 0,
   attempts integer NOT NULL DEFAULT 0,
-  problem jsonb,
+  problem json,
   -- Stays empty when nothing was waiting.
   version integer,
   released_at timestamptz
@@ -144,11 +144,9 @@ CREATE INDEX releases_by_company ON releases (company_id, id);
 CREATE UNIQUE INDEX releases_under_way ON releases (company_id) WHERE state = 'releasing';
 
 CREATE TABLE imports (
-  id uuid PRIMARY KEY,
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   company_id uuid NOT NULL REFERENCES companies,
-  supplier_name text NOT NULL,
-  -- A new supplier is only added when the import is used.
-  supplier_id integer REFERENCES suppliers,
+  supplier_id integer NOT NULL REFERENCES suppliers,
   supplier_revision integer,
   upload_ids uuid[] NOT NULL,
   file_names text[] NOT NULL,
@@ -157,11 +155,13 @@ CREATE TABLE imports (
     CHECK (state IN ('reading', 'checked', 'applying', 'used', 'failed', 'cancelled')),
   progress real NOT NULL DEFAULT 0,
   attempts integer NOT NULL DEFAULT 0,
-  problem jsonb,
+  problem json,
   -- What the readers said of the files, and how they compare with the catalogue.
-  delivery json,
-  comparison json,
-  groups jsonb,
+  summary json,
+  groups json,
+  remember json,
+  counts json,
+  samples json,
   is_complete_list boolean NOT NULL DEFAULT false,
   was_checked_again boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()
@@ -188,5 +188,12 @@ CREATE TABLE import_changes (
   group_code text,
   metal_surcharge boolean NOT NULL,
   active boolean NOT NULL,
+  PRIMARY KEY (import_id, position)
+);
+
+CREATE TABLE import_unreadable_rows (
+  import_id uuid NOT NULL,
+  position integer NOT NULL,
+  report json NOT NULL,
   PRIMARY KEY (import_id, position)
 );

@@ -1,1 +1,53 @@
-export default {};
+export default {
+  notAnEmailAddress: {
+    en: "Enter an email address, such as office@example.com.",
+    de: "Bitte eine E-Mail-Adresse eingeben, etwa buero@example.com.",
+  },
+  customerNumberTaken: {
+    status: 409,
+    en: "Another customer has this number. Choose a different one.",
+    de: "Diese Nummer hat schon ein anderer Kunde. Bitte eine andere wählen.",
+  },
+  supplierNameTaken: {
+    status: 409,
+    en: "Another supplier has this name. Choose a different one.",
+    de: "So heißt schon ein anderer Lieferant. Bitte einen anderen Namen wählen.",
+  },
+  articleNumberTaken: {
+    status: 409,
+    en: "This supplier already has an article with this number.",
+    de: "Dieser Lieferant hat schon einen Artikel mit dieser Nummer.",
+  },
+  catalogueBusy: {
+    status: 409,
+    en: "The catalogue is being updated right now. Please save again in a minute.",
+    de: "Der Katalog wird gerade aktualisiert. Bitte in einer Minute noch einmal speichern.",
+  },
+  unknownArticle: {
+    en: "This supplier has no article with this number.",
+    de: "Dieser Lieferant hat keinen Artikel mit dieser Nummer.",
+  },
+  importFilesMissing: {
+    en: "A file has not arrived in full. Please choose the files again.",
+    de: "Eine Datei ist nicht vollständig angekommen. Bitte die Dateien noch einmal wählen.",
+  },
+  importNotChecked: {
+    status: 409,
+    en: "This import has not been checked yet. Finish the check first.",
+    de: "Dieser Import ist noch nicht geprüft. Bitte zuerst die Prüfung abschließen.",
+  },
+  importClosed: {
+    status: 409,
+    en: "This import has already been used or discarded.",
+    de: "Dieser Import wurde schon übernommen oder verworfen.",
+  },
+  notACompleteList: {
+    en: "These files look cut off or hold only prices, so they cannot count as the complete list.",
+    de: "Die Dateien wirken abgeschnitten oder enthalten nur Preise. Sie gelten deshalb nicht als vollständige Liste.",
+  },
+  workInterrupted: {
+    status: 500,
+    en: "The server could not finish this, and nothing was changed. Please try again.",
+    de: "Der Server konnte das nicht abschließen. Es wurde nichts geändert. Bitte noch einmal versuchen.",
+  },
+};
