@@ -1,0 +1,40 @@
+import { lineTotal, sumLines } from "./material.js";
+import { sumDecimals, toHundredths } from "./numbers.js";
+import { isAfterSignature } from "./reports.js";
+import { netMinutes, totalMinutes } from "./times.js";
+
+/** A net price is what the contractor pays: it is only ever a cost, and leaves the line without a selling price. */
+export function amountsOf(line) {
+  const total = lineTotal(line);
+  return line.priceKind === "net"
+    ? { sellingPrice: null, sellingTotal: null, costPrice: line.price, costTotal: total }
+    : { sellingPrice: line.price, sellingTotal: total, costPrice: null, costTotal: null };
+}
+
+/** Quantities are summed before they are priced, so each row is rounded once. */
+export const pricedMaterial = (lines) => sumLines(lines).map((row) => ({ ...row, ...amountsOf(row) }));
+
+/** Work and travel less breaks: a row for each person, type and activity, and apart for time after the signature. */
+export function billableTimes(entries, report) {
+  const rows = new Map();
+  for (const entry of entries.filter(({ type }) => type !== "break")) {
+    const { type, userId, userName, activityName } = entry;
+    const afterSignature = isAfterSignature(entry, report);
+    const key = JSON.stringify([type, userId, activityName, afterSignature]);
+    const minutes = (rows.get(key)?.minutes ?? 0) + netMinutes(entry, entries);
+    rows.set(key, { type, userName, activityName, afterSignature, minutes });
+  }
+  return [...rows.values()].filter(({ minutes }) => minutes > 0);
+}
+
+/** Running timers count up to `now`, if it is given. */
+export function jobTotals(records, now) {
+  const material = pricedMaterial(records.materialLine);
+  const sumOf = (name) => toHundredths(sumDecimals(material.map((row) => row[name] ?? 0)));
+  return {
+    minutes: totalMinutes(records.timeEntry, { now }),
+    sellingTotal: sumOf("sellingTotal"),
+    costTotal: sumOf("costTotal"),
+    withoutSellingPrice: material.filter((row) => row.sellingPrice === null).length,
+  };
+}

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { PRICE_BASES, PRICE_KINDS } from "./articles.js";
+import { id, optional, price } from "./fields.js";
+import { jobSchema } from "./jobs.js";
+
+export const MAX_EXPORT_JOBS = 50;
+
+export const SEPARATORS = { semicolon: ";", comma: "," };
+export const DECIMAL_MARKS = { comma: ",", point: "." };
+
+const { title, description, plannedDate } = jobSchema.shape;
+
+/** What the office decides about a job. The site names its customer. */
+export const jobPlanSchema = z.object({ siteId: id, title, description, plannedDate, assignedUserId: id });
+
+/** A job for a typed-in customer can be changed before it is linked to a site. */
+export const unlinkedJobPlanSchema = jobPlanSchema.extend({ siteId: optional(id) });
+
+/** Only the fields that are named change, so a technician's edit of the others stays. */
+export const jobChangeSchema = jobPlanSchema.extend({ description: description.unwrap() }).partial();
+
+export const linePriceSchema = z.object({
+  price,
+  priceBasis: z.literal(PRICE_BASES).default(1),
+  priceKind: z.enum(PRICE_KINDS).default("list"),
+});
+
+export const csvFormatSchema = z.object({
+  separator: z.enum(Object.keys(SEPARATORS)),
+  decimalMark: z.enum(Object.keys(DECIMAL_MARKS)),
+});
+
+export const jobIdsSchema = z
+  .array(id)
+  .min(1, "noJobsChosen")
+  .max(MAX_EXPORT_JOBS, "tooManyJobs")
+  .transform((ids) => [...new Set(ids)]);
