@@ -1,3 +1,3 @@
-module.exports = {
+export default {
   presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
 };
