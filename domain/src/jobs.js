@@ -26,3 +26,9 @@ export function deriveStatus(job, records) {
   if (standingReport(job, records)) return "completed";
   return Object.values(records).some((list) => list.length > 0) ? "in_progress" : "open";
 }
+
+/** The status with `completedAt`, the time of the signature that stands. */
+export function deriveProgress(job, records) {
+  const completedAt = isLocked(job) ? job.completedAt : (standingReport(job, records)?.signedAt ?? null);
+  return { status: deriveStatus(job, records), completedAt };
+}

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { diaryEntrySchema } from "./diary.js";
 import { jobSchema } from "./jobs.js";
 import { favouriteSchema, materialLineSchema, materialSetSchema } from "./material.js";
@@ -45,3 +46,22 @@ export function whyUnchangeable(entity, record, userId) {
   if (entity === "workReport") return new Problem("reportFinal");
   return null;
 }
+
+/** The writable fields in which two versions of a record differ. */
+export function differingFields(entity, record, other) {
+  return Object.keys(RECORD_KINDS[entity].schema.shape).filter(
+    (field) => field !== "createdAt" && !isEqual(record[field], other[field]),
+  );
+}
+
+/** False for a tombstone, and for no record at all. */
+export const isLive = (record) => Boolean(record) && !record.deleted;
+
+/** Whether two versions hold the same entries. Either may be a tombstone or missing. */
+export function isSameContent(entity, record, other) {
+  if (!isLive(record) || !isLive(other)) return isLive(record) === isLive(other);
+  return differingFields(entity, record, other).length === 0;
+}
+
+/** The job that a record belongs to. For a job that is its own id. */
+export const jobIdOf = (entity, record) => (entity === "job" ? record.id : (record.jobId ?? null));

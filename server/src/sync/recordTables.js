@@ -1,0 +1,73 @@
+import { toColumnName } from "@voltdocket/domain/columns";
+import { JOB_ENTITIES, RECORD_KINDS } from "@voltdocket/domain/records";
+
+const JOB_NAMES = {
+  columns: `, coalesce(customers.name, record.typed_customer_name) AS customer_name,
+    coalesce(sites.label, '') AS site_label, coalesce(sites.address_text, record.typed_address) AS site_address`,
+  joins: "LEFT JOIN customers ON customers.id = record.customer_id LEFT JOIN sites ON sites.id = record.site_id",
+};
+
+async function selectRecords(db, companyId, entity, column, values) {
+  if (values.length === 0) return [];
+  const { columns = "", joins = "" } = entity === "job" ? JOB_NAMES : {};
+  const rows = await db.all(
+    `SELECT record.*, users.display_name AS user_name ${columns}
+     FROM ${RECORD_KINDS[entity].table} AS record JOIN users ON users.id = record.user_id ${joins}
+     WHERE record.${column} = ANY ($2) AND record.company_id = $1
+     ORDER BY record.created_at, record.id`,
+    [companyId, values],
+  );
+  return rows.map(({ companyId, ...record }) => record);
+}
+
+/** The company's records with these ids, as phones receive them. */
+export const findRecords = (db, companyId, entity, ids) => selectRecords(db, companyId, entity, "id", ids);
+
+/** Gives `[{ job, records }]`, with the records as lists by entity in the order they were entered. */
+export async function loadJobs(db, companyId, jobIds) {
+  const jobs = await findRecords(db, companyId, "job", jobIds);
+  const emptyLists = () => Object.fromEntries(JOB_ENTITIES.map((entity) => [entity, []]));
+  const loaded = new Map(jobs.map((job) => [job.id, { job, records: emptyLists() }]));
+  for (const entity of JOB_ENTITIES) {
+    const records = await selectRecords(db, companyId, entity, "job_id", [...loaded.keys()]);
+    for (const record of records) loaded.get(record.jobId).records[entity].push(record);
+  }
+  return [...loaded.values()];
+}
+
+const knownColumns = new Map();
+
+async function columnsOf(tx, table) {
+  if (!knownColumns.has(table)) {
+    const rows = await tx.all(
+      `SELECT quote_ident(attname) AS name FROM pg_attribute
+       WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped AND attgenerated = ''`,
+      [table],
+    );
+    knownColumns.set(
+      table,
+      rows.map((row) => row.name),
+    );
+  }
+  return knownColumns.get(table);
+}
+
+/** Inserts or replaces whole rows in one statement. The table's columns decide which fields are kept. */
+export async function upsertRows(tx, companyId, table, records) {
+  if (records.length === 0) return;
+  const columns = await columnsOf(tx, table);
+  const rows = records.map((record) =>
+    Object.fromEntries(Object.entries({ ...record, companyId }).map(([field, value]) => [toColumnName(field), value])),
+  );
+  const written = await tx.run(
+    `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(null::${table}, $1)
+     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}
+     WHERE ${table}.company_id = excluded.company_id`,
+    [JSON.stringify(rows)],
+  );
+  if (written !== rows.length) throw new Error(`An id in ${table} belongs to another company`);
+}
+
+export async function deleteRows(tx, companyId, table, ids) {
+  if (ids.length > 0) await tx.run(`DELETE FROM ${table} WHERE id = ANY ($2) AND company_id = $1`, [companyId, ids]);
+}
