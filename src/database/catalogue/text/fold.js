@@ -1,0 +1,36 @@
+const ACCENT = "\u0301";
+
+// What Unicode's own decomposition leaves alone, or would turn into several characters.
+const plainCharacters = new Map(
+  Object.entries({ æ: "a", œ: "o", ø: "o", đ: "d", ł: "l", ı: "i", ς: "σ", µ: "u", μ: "u" }).concat(
+    ["×*", "–-", "‑-", "⁄/", '″"', '”"', '“"', "\ufffd?", "½½", "¼¼", "¾¾"].map((pair) => [...pair]),
+  ),
+);
+
+function toPlainCharacter(character) {
+  const lower = character.toLowerCase()[0];
+  if (plainCharacters.has(lower)) return plainCharacters.get(lower);
+  if (/[\u0300-\u036f\u00ad]/.test(lower)) return ACCENT;
+  const base = lower.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
+  const plain = base.length === 1 ? base.toLowerCase() : lower;
+  return /[\p{L}\p{M}\d]/u.test(plain) ? plain : " ";
+}
+
+function foldCharacter(character) {
+  if (!plainCharacters.has(character)) plainCharacters.set(character, toPlainCharacter(character));
+  return plainCharacters.get(character);
+}
+
+/** Lower case without accents, in any script. Every character keeps its position. */
+export const foldCharacters = (text) =>
+  text
+    .replace(/[øØ](?= ?\d)/g, " ")
+    .replace(/[\u0080-\uffff]/g, foldCharacter)
+    .toLowerCase();
+
+export const foldSharpS = (letters) => letters.replace(/[ß\u0301]/g, (found) => (found === ACCENT ? "" : "ss"));
+
+/** Makes "ue" the same as "ü", which has already become "u". */
+export const foldUmlauts = (letters) => letters.replace(/([aou])e/g, "$1");
+
+export const backwards = (word) => [...word].reverse().join("");

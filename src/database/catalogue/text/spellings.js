@@ -1,0 +1,41 @@
+import { foldUmlauts } from "./fold.js";
+import { tokenize } from "./tokens.js";
+
+const LOST_LETTERS = ["a", "o", "u", "ss"];
+
+/** `run` is all keys in a row, so that spaces and hyphens never matter. Token n begins at `offsets[n]`. */
+function spell(tokens, keyOf, isShown) {
+  const offsets = [0];
+  let run = "";
+  for (const token of tokens) {
+    run += keyOf(token);
+    offsets.push(run.length);
+  }
+  return { tokens, run, offsets, isShown };
+}
+
+function guessLostLetters(tokens) {
+  const hasTwoInAWord = tokens.some((token) => /\?.*\?/.test(token.key));
+  return LOST_LETTERS.flatMap((first) =>
+    (hasTwoInAWord ? LOST_LETTERS : [first]).map(
+      (later) => (token) => foldUmlauts(token.literal.replace("?", first).replace(/\?/g, later)),
+    ),
+  );
+}
+
+function spellingsOfField(text, isShown) {
+  if (!text) return [];
+  const tokens = tokenize(text);
+  const ways = tokens.some((token) => token.key.includes("?")) ? guessLostLetters(tokens) : [(token) => token.key];
+  // The "oe" in Schukoeinsatz is no umlaut, and folding it would hide "einsatz".
+  if (tokens.some((token) => token.key !== token.literal)) ways.push((token) => token.literal.replace(/\?/g, "u"));
+  return ways.map((keyOf) => spell(tokens, keyOf, isShown));
+}
+
+/** Every way to read an article's searchable fields. Most fields have one. */
+export const spellingsOf = (article) => [
+  ...spellingsOfField(article.text, true),
+  ...spellingsOfField(article.keywords, false),
+  ...spellingsOfField(article.manufacturerNo, false),
+  ...spellingsOfField(article.articleNo, false),
+];

@@ -1,0 +1,66 @@
+import { foldCharacters, foldSharpS, foldUmlauts } from "./fold.js";
+
+const LETTER = "a-z\\u00c0-\\uffff";
+const FRACTION_SIGNS = { "½": "1/2", "¼": "1/4", "¾": "3/4" };
+const SMALL_FRACTION = "[1357]/8|(?:[13579]|1[135])/16";
+
+// The first pattern that fits wins. Each comes with its kind, and with what its tokens are compared by.
+const PATTERNS = [
+  // 1/2, 1-1/2, 1 1/2, 11/2, 1½
+  [
+    "number",
+    `(?<![\\d/]|\\d[.,])(?:(?:(?<![${LETTER}])[1-9][-. ]?)?(?:1/2|[13]/4|[½¼¾])|(?:[1-9][- ])?(?:${SMALL_FRACTION}))(?![.,/]?\\d)`,
+    (found) => found.replace(/[½¼¾]/, (sign) => FRACTION_SIGNS[sign]).replace(/^(\d)(?:[-. ]|(?=\d\/[24]))/, "$1+"),
+  ],
+  // 1.000
+  ["number", "(?<!\\d[.,])[1-9]\\d{0,2}[.,]000(?![.,]?\\d)", (found) => found.replace(/[.,]/, "")],
+  // 1,5 and 24.0, but not a type number such as 761526.10 or 40.52.8
+  [
+    "number",
+    "(?<!\\d[.,])(?:\\d[.,]\\d{1,3}|\\d{2,4}[.,]\\d{1,2})(?![.,]?\\d)",
+    (found) => found.replace(",", ".").replace(/\.?0*$/, ""),
+  ],
+  ["number", "\\d+", (found) => found],
+  // The "mm" in 80 mm x 80 mm
+  [null, "(?<=\\d ?)mm(?= ?[x*] ?\\d)"],
+  // 3x1,5, 3 * 1,5, 3G1,5, 4x2xAWG23; the second x is Cyrillic
+  ["times", `(?<=\\d *)(?:[xх*](?= *\\d)|g(?=\\d| +\\d[.,]\\d))|(?<=\\d)(?:\\*|x(?=[${LETTER}]{3}))`, () => "x"],
+  ["word", `(?:mm\\^?2(?![.,]?\\d)|(?:qmm|sq ?mm)(?![${LETTER}]))`, () => "mm"],
+  ["word", `(?<=[\\d½¼¾])(?:"|'')`, () => "in"],
+  // A question mark in a word is a letter that the wholesaler's export lost.
+  ["word", `\\??[${LETTER}][${LETTER}?]*`, foldSharpS],
+];
+
+const TOKEN = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join("|"), "g");
+
+/**
+ * Cuts article texts and queries alike into words, numbers and times signs.
+ * `key` is what is compared, `literal` is the key with ae, oe and ue left as written, and `isJoined` says that no
+ * space parts the token from the one before.
+ */
+export function tokenize(text) {
+  const folded = foldCharacters(text);
+  const tokens = [];
+  TOKEN.lastIndex = 0;
+  for (let found = TOKEN.exec(folded); found; found = TOKEN.exec(folded)) {
+    const [kind, , toKey] = PATTERNS[found.indexOf(found[0], 1) - 1];
+    const literal = kind && toKey(found[0]);
+    if (!literal) continue;
+    const previous = tokens[tokens.length - 1];
+    const isJoined =
+      previous !== undefined &&
+      (kind === "times" || previous.kind === "times" || !/[\s,;]/.test(folded.slice(previous.end, found.index)));
+    const key = kind === "word" ? foldUmlauts(literal) : literal;
+    tokens.push({ kind, key, literal, start: found.index, end: TOKEN.lastIndex, isJoined });
+  }
+  return tokens;
+}
+
+export const joinKeys = (tokens) => tokens.map((token) => token.key).join("");
+
+/** An article number, EAN or manufacturer's number without its separators. Only a size keeps its decimal mark. */
+export const numberKey = (text) =>
+  foldSharpS(foldCharacters(text)).replace(
+    /(?<![\d.,])(\d\d?)[.,](?=\d\d?(?![.,]?\d))|[^a-z\d\u00c0-\uffff]/g,
+    (_, whole) => (whole ? `${whole}.` : ""),
+  );
