@@ -8,6 +8,8 @@ import { testReadingSchema } from "./readings.js";
 import { timeEntrySchema, toWholeMinute } from "./times.js";
 
 const MAX_SIGNED_RECORDS = 2000;
+const MAX_NAME_LENGTH = 120;
+const MAX_REASON_LENGTH = 300;
 
 // The customer signs for what was entered. Prices are left out, so the office can still price a line.
 const UNSIGNED_FIELDS = ["jobId", "createdAt", "price", "priceBasis", "priceKind", "metalSurcharge"];
@@ -64,15 +66,18 @@ export const workReportSchema = recordSchema({
   signedAt: instant,
   heading: headingSchema,
   snapshot: snapshotSchema,
-  signerName: optionalText(120),
+  signerName: optionalText(MAX_NAME_LENGTH),
   customerSignature: optional(signatureSchema),
-  customerAbsentReason: optionalText(300),
+  customerAbsentReason: optionalText(MAX_REASON_LENGTH),
   technicianSignature: signatureSchema,
   pdfRef: id,
 }).refine((report) => (report.customerSignature ? report.signerName : report.customerAbsentReason), {
   message: "customerSignatureMissing",
   path: ["customerSignature"],
 });
+
+export const signerSchema = z.object({ signerName: text(MAX_NAME_LENGTH) });
+export const absenceSchema = z.object({ customerAbsentReason: text(MAX_REASON_LENGTH) });
 
 /** What a signature given now would cover. `records` are lists by entity, in the order to print. */
 export function takeSnapshot(job, records) {
@@ -104,8 +109,16 @@ const withoutOrder = ({ job, ...lists }) => ({
   ...mapValues(lists, (list) => Object.fromEntries(list.map((record) => [record.id, record]))),
 });
 
+export const isSameSnapshot = (left, right) => isEqual(withoutOrder(left), withoutOrder(right));
+
 export const newestFirst = (reports) =>
   [...reports].sort((left, right) => (left.signedAt + left.id < right.signedAt + right.id ? 1 : -1));
+
+/** A new report must count as the latest, even if the clock that dated an earlier one ran ahead. */
+export function nextSigningTime(earlierReports, now) {
+  const justAfterEach = earlierReports.map((report) => Date.parse(report.signedAt) + 1);
+  return new Date(Math.max(new Date(now).getTime(), ...justAfterEach)).toISOString();
+}
 
 /** The job's latest report, if it still matches the job's records. */
 export function standingReport(job, records) {
@@ -114,5 +127,5 @@ export function standingReport(job, records) {
   const timeEntry = records.timeEntry.filter((entry) => !isAfterSignature(entry, report));
   const workResumed = timeEntry.some((entry) => !entry.end && entry.start >= toWholeMinute(report.signedAt));
   const current = takeSnapshot(job, { ...records, timeEntry });
-  return !workResumed && isEqual(withoutOrder(current), withoutOrder(report.snapshot)) ? report : null;
+  return !workResumed && isSameSnapshot(current, report.snapshot) ? report : null;
 }
