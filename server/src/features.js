@@ -1,4 +1,12 @@
-/** A feature is `{ routes, tasks }`: a Fastify plugin, and optionally a function from the app to its background tasks. */
-export const FEATURES = [
-  //
-];
+import accounts from "./accounts/index.js";
+import health from "./http/health.js";
+import licence from "./licence/index.js";
+import messages from "./messages/index.js";
+import team from "./team/index.js";
+import uploads from "./uploads/index.js";
+
+/**
+ * A feature has any of: `routes`, a Fastify plugin; `tasks`, a function from the app to its background tasks;
+ * and `tidy(db)`, which each server calls every hour.
+ */
+export const FEATURES = [health, accounts, messages, team, licence, uploads];

@@ -12,6 +12,14 @@ const PARSERS = {
 };
 const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) };
 
+// Network faults, then PostgreSQL's classes for a lost connection, exhausted resources and a shutdown.
+const UNAVAILABLE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|0800|53|57P)/;
+// The driver gives its own connection errors no code.
+const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+
+export const isDatabaseUnavailable = ({ code, message }) =>
+  UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
+
 function queriesOn(client) {
   async function all(sql, params) {
     const { rows, fields } = await client.query({ text: sql, values: params, rowMode: "array" });

@@ -1,9 +1,10 @@
 import { fileURLToPath } from "node:url";
+import { runMigrations } from "graphile-worker";
 import { runner } from "node-pg-migrate";
 
-/** Safe to call from several servers at once: they take turns. */
-export function migrate(databaseUrl) {
-  return runner({
+/** Brings our tables and the task queue's up to date. Safe to call from several servers at once. */
+export async function migrate(databaseUrl) {
+  await runner({
     databaseUrl,
     dir: fileURLToPath(new URL("../../migrations", import.meta.url)),
     migrationsTable: "migrations",
@@ -12,4 +13,5 @@ export function migrate(databaseUrl) {
     singleTransaction: true,
     log: () => {},
   });
+  await runMigrations({ connectionString: databaseUrl });
 }

@@ -1,0 +1,10 @@
+import { Command } from "commander";
+import company from "./commands/company.js";
+import licence from "./commands/licence.js";
+import { explainFailure } from "./explainFailure.js";
+
+const program = new Command("admin").description("Operator commands for a Voltdocket server");
+program.addCommand(company);
+program.addCommand(licence);
+
+await program.parseAsync().catch(explainFailure);
