@@ -1,0 +1,29 @@
+import { randomBytes } from "node:crypto";
+import pg from "pg";
+
+/** Only its host and credentials are used: each test makes a database of its own beside the one it names. */
+const POSTGRES_URL = process.env.DATABASE_URL ?? "postgres://postgres:postgres@localhost:5432/postgres";
+
+const addressOf = (name) => Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+
+async function administer(sql) {
+  const client = new pg.Client(addressOf("postgres"));
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
+/** An empty database, not yet migrated. */
+export async function createTestDatabase() {
+  const name = `voltdocket_test_${randomBytes(6).toString("hex")}`;
+  await administer(`CREATE DATABASE ${name}`);
+  return {
+    url: addressOf(name),
+    drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+    /** Cuts every connection and refuses new ones, until `reopen`. */
+    async shut() {
+      await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await administer(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '${name}'`);
+    },
+    reopen: () => administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`),
+  };
+}
