@@ -2,6 +2,7 @@ import { z } from "zod";
 import { PRICE_BASES, PRICE_KINDS } from "./articles.js";
 import { id, optional, price } from "./fields.js";
 import { jobSchema } from "./jobs.js";
+import { Problem } from "./problem.js";
 
 export const MAX_EXPORT_JOBS = 50;
 
@@ -35,3 +36,10 @@ export const jobIdsSchema = z
   .min(1, "noJobsChosen")
   .max(MAX_EXPORT_JOBS, "tooManyJobs")
   .transform((ids) => [...new Set(ids)]);
+
+/** Why something that arrived after its job's export cannot go on another job, or null if it can. */
+export function whyUnmovable({ entity, change, payload }) {
+  if (change !== "new" || entity === "workReport" || entity === "job") return new Problem("lateEntryNotMovable");
+  if (entity === "timeEntry" && !payload.end) return new Problem("lateTimerRunning");
+  return null;
+}

@@ -61,4 +61,24 @@ export default {
     en: "This corrects something already exported, so it cannot go on another job.",
     de: "Das korrigiert etwas, das schon exportiert ist. Es lässt sich keinem anderen Auftrag zuordnen.",
   },
+  lateTimerRunning: {
+    status: 409,
+    en: "This time has no end yet, so it cannot go on another job.",
+    de: "Diese Zeit hat noch kein Ende. Sie lässt sich keinem anderen Auftrag zuordnen.",
+  },
+  lateTimeOverlaps: {
+    status: 409,
+    en: "This overlaps a time that the same person booked on job %{number}.",
+    de: "Das überschneidet sich mit einer Zeit derselben Person bei Auftrag %{number}.",
+  },
+  lateEntryAlreadyMoved: {
+    status: 409,
+    en: "This entry is already on another job.",
+    de: "Dieser Eintrag steht schon bei einem anderen Auftrag.",
+  },
+  lineChangedMeanwhile: {
+    status: 409,
+    en: "This material has just been changed on a phone. Go back and open it again.",
+    de: "Dieses Material wurde gerade auf einem Handy geändert. Bitte zurückgehen und neu öffnen.",
+  },
 };

@@ -1,0 +1,56 @@
+import { whyUnmovable } from "@voltdocket/domain/office";
+import { Problem } from "@voltdocket/domain/problem";
+import { findOverlap } from "@voltdocket/domain/times";
+import { changeJobData, findRecords } from "../../sync/jobData.js";
+import { findUnlockedJob, protectSignature } from "../jobs/plan.js";
+
+const LATE_ENTRIES = `
+  SELECT late.id, late.job_id, late.entity, late.record_id, late.change, late.payload, late.user_id,
+    users.display_name AS user_name, late.received_at, late.resolved_at, late.moved_to_job_number
+  FROM late_entries AS late JOIN users ON users.id = late.user_id
+  WHERE late.company_id = $1`;
+
+export const findLateEntries = (db, companyId, jobIds) =>
+  db.all(`${LATE_ENTRIES} AND late.job_id = ANY ($2) ORDER BY late.received_at, late.id`, [companyId, jobIds]);
+
+async function refuseOverlap(tx, entry) {
+  const others = await tx.all(
+    `SELECT entry.*, jobs.number FROM time_entries AS entry JOIN jobs ON jobs.id = entry.job_id
+     WHERE entry.user_id = $1 AND (entry."end" > $2 OR entry."end" IS NULL) AND entry.start < $3`,
+    [entry.userId, entry.start, entry.end],
+  );
+  const other = findOverlap(entry, others);
+  if (other) throw new Problem("lateTimeOverlaps", { number: other.number });
+}
+
+/** The record keeps its id and author, so it exists once, and the phone that made it sees where it went. */
+export function moveLateEntry(db, companyId, id, { jobId, voidSignature }) {
+  return changeJobData(db, companyId, async (tx, changes) => {
+    const late = await tx.get(`${LATE_ENTRIES} AND late.id = $2`, [companyId, id]);
+    if (!late) throw new Problem("notFound");
+    const obstacle = whyUnmovable(late);
+    if (obstacle) throw obstacle;
+    const [placed] = await findRecords(tx, companyId, late.entity, [late.recordId]);
+    if (placed && late.resolvedAt && placed.jobId === jobId) return;
+    if (placed || late.movedToJobNumber) throw new Problem("lateEntryAlreadyMoved");
+
+    const job = await findUnlockedJob(tx, companyId, jobId);
+    const record = { ...late.payload, id: late.recordId, userId: late.userId, jobId };
+    if (late.entity === "timeEntry") await refuseOverlap(tx, record);
+    await changes.save(late.entity, [record]);
+    if (!voidSignature) await protectSignature(tx, companyId, job);
+    await tx.run("UPDATE late_entries SET resolved_at = now(), moved_to_job_number = $2 WHERE id = $1", [
+      id,
+      job.number,
+    ]);
+  });
+}
+
+/** Takes it off the list of what needs the office. It still shows on its job. */
+export async function settleLateEntry(db, companyId, id) {
+  const found = await db.run(
+    "UPDATE late_entries SET resolved_at = coalesce(resolved_at, now()) WHERE company_id = $1 AND id = $2",
+    [companyId, id],
+  );
+  if (!found) throw new Problem("notFound");
+}
