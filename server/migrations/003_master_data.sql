@@ -7,10 +7,15 @@ CREATE FUNCTION fold_text(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAF
     'ß', 'ss'), 'ae', 'a'), 'oe', 'o'), 'ue', 'u'), ',', '.')
 $$;
 
+CREATE FUNCTION contains_pattern(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT '%' || regexp_replace($1, '([\\%_])', '\\\1', 'g') || '%'
+$$;
+
 -- The tables down to product_groups hold the office's current values. Phones get their copy in released_records.
 
 CREATE TABLE company_details (
   company_id uuid PRIMARY KEY REFERENCES companies,
+  name text NOT NULL,
   address text NOT NULL,
   phone text NOT NULL,
   email text NOT NULL,
@@ -84,8 +89,9 @@ CREATE TABLE product_groups (
 );
 
 -- Each record of the tables above as last released, in the form that phones receive.
+-- A foreign key would lock the company's row for the whole of a release.
 CREATE TABLE released_records (
-  company_id uuid NOT NULL REFERENCES companies,
+  company_id uuid NOT NULL,
   kind text NOT NULL,
   id text NOT NULL,
   version integer NOT NULL,
@@ -118,7 +124,7 @@ CREATE TABLE articles (
   search_text text GENERATED ALWAYS AS (fold_text(
     article_no COLLATE "default" || ' ' || text || coalesce(' ' || ean, '') || coalesce(' ' || manufacturer_no, '')
   )) STORED,
-  -- Checked at the end of a statement, so that two articles can swap numbers.
+  -- Deferrable, so that an import can give one article the number that another gives up.
   CONSTRAINT articles_number UNIQUE (supplier_id, article_no) DEFERRABLE
 );
 CREATE INDEX articles_in_page_order ON articles (company_id, version, band, id);
@@ -134,7 +140,7 @@ CREATE TABLE releases (
   company_id uuid NOT NULL REFERENCES companies,
   state text NOT NULL DEFAULT 'releasing' CHECK (state IN ('releasing', 'released', 'failed')),
   progress real NOT NULL DEFAULT 0,
-  attempts integer NOT NULL DEFAULT 0,
+  claim uuid,
   problem json,
   -- Stays empty when nothing was waiting.
   version integer,
@@ -150,11 +156,11 @@ CREATE TABLE imports (
   supplier_revision integer,
   upload_ids uuid[] NOT NULL,
   file_names text[] NOT NULL,
-  options jsonb NOT NULL,
+  options json NOT NULL,
   state text NOT NULL DEFAULT 'reading'
     CHECK (state IN ('reading', 'checked', 'applying', 'used', 'failed', 'cancelled')),
   progress real NOT NULL DEFAULT 0,
-  attempts integer NOT NULL DEFAULT 0,
+  claim uuid,
   problem json,
   -- What the readers said of the files, and how they compare with the catalogue.
   summary json,

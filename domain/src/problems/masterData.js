@@ -31,6 +31,10 @@ export default {
     en: "A file has not arrived in full. Please choose the files again.",
     de: "Eine Datei ist nicht vollständig angekommen. Bitte die Dateien noch einmal wählen.",
   },
+  importTooDemanding: {
+    en: "These files are too large to read at once. Save the list as CSV, or import it in parts.",
+    de: "Die Dateien sind zu groß, um sie auf einmal zu lesen. Bitte als CSV speichern oder in Teilen importieren.",
+  },
   importNotChecked: {
     status: 409,
     en: "This import has not been checked yet. Finish the check first.",
