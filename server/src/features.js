@@ -1,7 +1,9 @@
 import accounts from "./accounts/index.js";
 import jobExports from "./exports/index.js";
 import health from "./http/health.js";
+import imports from "./imports/index.js";
 import licence from "./licence/index.js";
+import masterData from "./masterData/index.js";
 import messages from "./messages/index.js";
 import office from "./office/index.js";
 import team from "./team/index.js";
@@ -11,4 +13,4 @@ import uploads from "./uploads/index.js";
  * A feature has any of: `routes`, a Fastify plugin; `tasks`, a function from the app to its background tasks;
  * and `tidy(db)`, which each server calls every hour.
  */
-export const FEATURES = [health, accounts, messages, team, licence, uploads, office, jobExports];
+export const FEATURES = [health, accounts, messages, team, licence, uploads, masterData, imports, office, jobExports];
