@@ -7,15 +7,18 @@ export const FILE_LIMITS = {
   files: 200,
   deliveryBytes: 1024 * MB,
   articles: 2_000_000,
-  workbookBytes: 30 * MB,
-  unpackedWorkbookBytes: 250 * MB,
+  groups: 100_000,
+  renumberings: 100_000,
+  workbookBytes: 50 * MB,
+  unpackedWorkbookBytes: 500 * MB,
+  workbookTextBytes: 50 * MB,
   columns: 1024,
   customerFileBytes: 10 * MB,
   customerRows: 50_000,
 };
 
 export const SEPARATORS = [";", "\t", "|", ","];
-export const CHARACTER_SETS = ["utf-8", "windows-1252", "cp850", "macintosh", "utf-16le", "utf-16be"];
+export const CHARACTER_SETS = ["utf-8", "windows-1252", "cp850", "macintosh", "utf-16"];
 export const DECIMAL_MARKS = [",", "."];
 
 /** What a list's prices are divided by: 100 for prices written in cents. */
@@ -39,6 +42,7 @@ export const PRICE_LIST_FIELDS = [
 export const CUSTOMER_LIST_FIELDS = [
   "number",
   "name",
+  "name2",
   "firstName",
   "lastName",
   "siteLabel",
@@ -47,6 +51,12 @@ export const CUSTOMER_LIST_FIELDS = [
   "postcode",
   "city",
 ];
+
+/** A list of numbers and prices alone changes the prices of known articles. */
+export const hasNeededPriceListColumns = ({ articleNo, text, price, netPrice }) =>
+  articleNo !== undefined && (text ?? price ?? netPrice) !== undefined;
+
+export const hasNeededCustomerColumns = ({ name, lastName }) => (name ?? lastName) !== undefined;
 
 const columnIndex = z
   .int()

@@ -1,1 +1,5 @@
-export default {};
+import files from "./catalogueFiles/files.js";
+import rows from "./catalogueFiles/rows.js";
+import warnings from "./catalogueFiles/warnings.js";
+
+export default { ...files, ...rows, ...warnings };
