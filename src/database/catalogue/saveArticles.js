@@ -1,5 +1,6 @@
 import { ARTICLE_COLUMNS, lengthBand } from "@voltdocket/domain/articles";
 import { toColumnName } from "@voltdocket/domain/columns";
+import { toArticle } from "./articleRows.js";
 import { BAND_SIZE } from "./schema.js";
 import { backwards } from "./text/fold.js";
 import { spellingsOf } from "./text/spellings.js";
@@ -18,7 +19,6 @@ const FIND_CHANGED = `
 const SAVE = `REPLACE INTO articles (${COLUMNS}) SELECT ${COLUMNS.map(incoming)} FROM json_each(?)`;
 
 const termsRowId = (id, text) => lengthBand(text) * BAND_SIZE + id;
-const toArticle = (row) => Object.fromEntries(ARTICLE_COLUMNS.map((field, index) => [field, row[index]]));
 const byRowId = (left, right) => left[0] - right[0];
 
 const insertPairs = (tx, insert, pairs) =>

@@ -1,0 +1,140 @@
+/**
+ * Each line lists ways to write one thing, and each of them finds the others.
+ * `#` stands for a number in front. A leading `-` lets a short form also end a compound, as in "Mantelltg".
+ */
+export const ABBREVIATIONS = `
+#p, #pol, #polig, #pole, #poles
+#f, #fach, #fa, #er
+#g, #gang
+#w, #way
+#leiter, #adrig, #adr
+#a, #amp, #amps, #ampere
+#v, #volt
+#w, #watt
+#m, #mtr, #meter, #metre
+#in, #inch, #zoll
+#st, #stk, #stck, #stück
+#pk, #pcs, #pack
+#te, #ple, #module
+#ph, #phase, #phasig
+#mm, #quadrat
+#ma
+#ka
+#ah
+#kw
+#cm
+#lm
+#k
+
+schwarz, sw, schw
+weiß, ws, wß
+reinweiß, rws, rw
+cremeweiß, cws
+polarweiß, pws, pw
+alpinweiß, aws
+verkehrsweiß, vws
+studioweiß, stws
+grau, gr
+lichtgrau, lgr
+hellgrau, hgr
+dunkelgrau, dgr
+blau, bl
+hellblau, hbl
+dunkelblau, dbl
+braun, br, bn
+rot, rt
+grün, gn
+gelb, ge
+grün gelb, gelb grün, gn ge, ge gn
+anthrazit, anth, anthr
+silber, si
+aluminium, aluminum, alu
+edelstahl, eds, edst, va, niro
+verzinkt, verz, vz
+kupfer, cu
+messing, ms
+kunststoff, kst, kunstst
+halogenfrei, hf, hfr
+isoliert, isol, iso
+leitung, -ltg
+verschraubung, verschr
+abdeckung, -abd, abdeck
+steckdose, steckd, stkd, sd
+schuko, schutzkontakt
+aufputz, ap
+unterputz, up
+feuchtraum, fr
+hohlwand, hw
+leitungsschutzschalter, ls schalter, ls, lss, sicherungsautomat, automat
+fehlerstromschutzschalter, fi schutzschalter, fi schalter, fi, rcd, rccb
+fi ls, ls fi, rcbo
+brandschutzschalter, afdd
+hauptleitungsschutzschalter, sls
+überspannungsschutz, überspannungsableiter, üss, spd
+unterverteilung, unterverteiler, kleinverteiler, uv
+potentialausgleichsschiene, potenzialausgleichsschiene, pas
+leitungsführungskanal, lf kanal, kabelkanal
+brüstungskanal, br kanal
+aderendhülse, aeh
+bewegungsmelder, bwm
+rauchwarnmelder, rauchmelder, rwm
+brandmelderzentrale, brandmeldezentrale, bmz
+handfeuermelder, handmelder, druckknopfmelder, dkm, mcp
+vorschaltgerät, evg
+transformator, trafo
+netzteil, netzgerät
+trommel, tr
+ring, ri, rg
+
+black, blk, bk
+white, wht, wh
+grey, gray, gry, gy
+brown, brn
+green, grn
+yellow, yel, ylw
+green yellow, gn ye, g y
+galvanised, galvanized, galv
+stainless steel, stainless, ss
+copper, cu
+circuit breaker, breaker, mcb, cb, bkr, brkr
+residual current device, residual current, rcd, rccb
+ground fault, gfci, gfi
+surge protector, surge protection, spd
+consumer unit, fuse board, cu
+distribution board, db
+twin earth, t e
+single pole, sp, 1p, 1 pole
+double pole, dp, 2p, 2 pole
+triple pole, tp, 3p, 3 pole
+single, 1g, 1 gang
+double, dbl, 2g, 2 gang
+socket, skt
+receptacle, recep, recpt, rcpt
+switch, sw
+switched, swd, sw
+fused connection unit, fused spur, fcu
+junction box, j box, jb
+steel wire armoured, armoured, armored, swa
+low smoke, lszh, lsoh, lsf
+weatherproof, wp
+conduit, cond, cndt
+connector, conn
+coupling, cplg
+stranded, str
+solid, sol
+ground, gnd, grd
+bracket, brkt
+mounting, mtg
+enclosure, encl
+transformer, xfmr
+power supply, psu
+motion detector, motion sensor, pir
+manual call point, call point, mcp
+emergency, emerg, em
+`;
+
+/** Texts often leave these out, so a query never insists on them. */
+export const FILLER_WORDS = "and, for, with, of, the, und, für, mit, der, die, das";
+
+/** What follows one of these is not the article itself, as in "key for call point". */
+export const ASIDE_WORDS = "for, with, without, für, f, zu, zum, zur, mit, ohne";

@@ -1,0 +1,55 @@
+import { readArticles } from "../articleRows.js";
+import { numberKey } from "../text/tokens.js";
+
+const SHORTEST_NUMBER_PART = 3;
+const MOST_EXACT_HITS = 20;
+const MOST_LEADING_ZEROS = 8;
+
+const withoutZeros = (key) => key.replace(/^0+(?=.)/, "");
+
+/** A UPC is an EAN without its first zero, and people leave the zeros of an article number out. */
+function paddings(key) {
+  if (!/^\d/.test(key) || key.length < SHORTEST_NUMBER_PART) return [key];
+  const padded = Array.from({ length: MOST_LEADING_ZEROS + 1 }, (_, zeros) => "0".repeat(zeros) + withoutZeros(key));
+  return [...new Set([key, ...padded])];
+}
+
+/** Lower is better; -1 for a manufacturer's number so short that it matches by chance. */
+const exactness = (article, typed, key) =>
+  [
+    article.articleNo.toLowerCase() === typed.trim().toLowerCase(),
+    numberKey(article.articleNo) === key,
+    key.length >= SHORTEST_NUMBER_PART && numberKey(article.manufacturerNo ?? "") !== key,
+    key.length >= SHORTEST_NUMBER_PART,
+  ].indexOf(true);
+
+/** The articles whose number, EAN or manufacturer's number is what was typed, in that order. */
+export async function findByNumber(db, typed) {
+  const key = numberKey(typed);
+  if (key === "") return [];
+  const articles = await readArticles(db, `SELECT rowid AS id FROM article_numbers(?) LIMIT ${MOST_EXACT_HITS}`, [
+    paddings(key)
+      .map((padded) => `"${padded}"`)
+      .join(" OR "),
+  ]);
+  return articles
+    .map((article) => ({ article, rank: exactness(article, typed, key) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ article }) => article);
+}
+
+/** A source of the articles with a number that starts as typed, or null if too little was typed. */
+export function numberStartSource(typed) {
+  const key = numberKey(typed);
+  if (key.length < SHORTEST_NUMBER_PART || !/\d/.test(key)) return null;
+  const startingWith = (start) =>
+    `SELECT doc AS id FROM article_number_list WHERE term >= ${start} AND term <= ${start} || char(0xfffd)`;
+  const starts = /^\d/.test(key) ? ["$wanted", "'0' || $wanted", "'00' || $wanted"] : ["$wanted"];
+  return {
+    selectIds: starts.map(startingWith).join(" UNION ALL "),
+    wanted: key,
+    // A few digits are more often a size than the start of a number.
+    costOf: (article) => (key.length > 4 ? 1 : 2.2) + (numberKey(article.articleNo).startsWith(key) ? 0 : 0.5),
+  };
+}

@@ -1,0 +1,105 @@
+import { joinKeys } from "../text/tokens.js";
+import { allOf, anyOf, run, TIER, wordToken } from "./conditions.js";
+import { completedForms, isUnit, unitForms, wordForms } from "./wordings.js";
+
+const COST = { otherUnit: 0.05, otherForm: 0.25, inflected: 0.3, taken: 0.6, apart: 1, halfForm: 1.2, turned: 1.5 };
+const SHORTEST_LONG_FORM = 5;
+const SILENT_UNITS = ["mm", "in"];
+
+const later = (cost) => ({ cost, tier: TIER.otherReadings });
+
+/** "sw" stands for schwarz only as a word of its own, but "schwarz" may be part of Tiefschwarz. */
+function formRun({ tokens, key, endsCompounds }, settings) {
+  const isShort = key.length < SHORTEST_LONG_FORM;
+  return run(tokens, { ...(isShort && { mayStartInside: endsCompounds, mayEndInside: endsCompounds }), ...settings });
+}
+
+function otherForms(key, isBeingTyped) {
+  const forms = wordForms(key).filter((form) => form.key !== key);
+  if (forms.length > 0) return forms.map((form) => formRun(form, { cost: COST.otherForm }));
+  if (!isBeingTyped || key.length < 4) return [];
+  return completedForms(key)
+    .filter((form) => !form.key.includes(key))
+    .map((form) => formRun(form, later(COST.halfForm)));
+}
+
+/** Klemmen, ties, boxes, batteries, roter */
+function uninflected(key) {
+  const stems = [key.replace(/[ens]$/, ""), key.replace(/ies$/, "y").replace(/e[nrs]$/, "")];
+  const tier = /(en|[^s]s)$/.test(key) ? TIER.finishedWords : TIER.otherReadings;
+  return stems
+    .filter((stem) => stem !== key && stem.length >= 3)
+    .map((stem) =>
+      anyOf([run([wordToken(stem)], { mayStartInside: stem.length > 3, mayEndInside: false }), ...otherForms(stem)], {
+        cost: COST.inflected,
+        tier,
+      }),
+    );
+}
+
+/** Compounds with a part from the table: Mantelleitung as "Mantelltg", Aufputzdose as "Dose AP". */
+function abbreviatedCompounds(key, isBeingTyped) {
+  const readings = [];
+  const add = (forms, rest) =>
+    readings.push(allOf([anyOf(forms.map((form) => formRun(form))), run([wordToken(rest)])], later(COST.taken)));
+  const isPart = (part) => (form) => form.endsCompounds || part.length >= SHORTEST_LONG_FORM;
+
+  for (let cut = 4; cut <= key.length - 3; cut += 1) {
+    const [head, tail] = [key.slice(0, cut), key.slice(cut)];
+    const tailForms = isBeingTyped ? completedForms(tail) : wordForms(tail);
+    if (tailForms.some(isPart(tail))) add(tailForms, head);
+    if (wordForms(head).some(isPart(head))) add(wordForms(head), tail);
+  }
+  return readings;
+}
+
+export const endsInUnit = (tokens) =>
+  tokens[tokens.length - 2]?.kind === "number" && isUnit(tokens[tokens.length - 1].key);
+
+function otherUnits(tokens) {
+  const [amount, unit] = [tokens.slice(0, -1), tokens[tokens.length - 1].key];
+  const forms = unitForms(unit);
+  const readings = forms
+    .filter((form) => form.key !== unit)
+    .map((form) =>
+      run([...amount, ...form.tokens], { mayStartInside: false, mayEndInside: false, cost: COST.otherUnit }),
+    );
+  const isOftenLeftOut = forms.some((form) => SILENT_UNITS.includes(form.key));
+  return isOftenLeftOut ? [...readings, run(amount, amount.length > 1 ? {} : later(COST.apart))] : readings;
+}
+
+/** Cuts nym3x1,5 into nym and 3x1,5. A size stays whole, and keeps its unit. */
+function partsOf(tokens) {
+  const parts = [];
+  tokens.forEach((token, index) => {
+    const continues =
+      token.kind === "times" || tokens[index - 1]?.kind === "times" || endsInUnit(tokens.slice(0, index + 1));
+    if (continues && index > 0) parts[parts.length - 1].push(token);
+    else parts.push([token]);
+  });
+  return parts;
+}
+
+/** Trunking 40x60 is also sold as 60x40. Small numbers are a cable's cores and section, which never swap. */
+const isWidthByHeight = (key) => /^\d{2,}x\d{2,}$/.test(key) && key.split("x").every((side) => Number(side) >= 20);
+
+/** Everything that one typed word, size or type number may stand for. */
+export function readingsOf(tokens, isBeingTyped) {
+  const key = joinKeys(tokens);
+  const parts = partsOf(tokens);
+  const hasUnit = endsInUnit(tokens);
+  const isAmount = hasUnit && parts.length === 1;
+  const readings = [run(tokens, { isBeingTyped, ...(isAmount && { mayStartInside: false }) })];
+
+  readings.push(...otherForms(key, isBeingTyped));
+  if (hasUnit) readings.push(...otherUnits(tokens));
+  if (isWidthByHeight(key)) readings.push(run([...tokens].reverse(), later(COST.turned)));
+  if (tokens.length === 1 && tokens[0].kind === "word") {
+    readings.push(...uninflected(key), ...abbreviatedCompounds(key, isBeingTyped));
+  }
+  if (parts.length > 1) {
+    const each = parts.map((part, index) => readingsOf(part, isBeingTyped && index === parts.length - 1));
+    readings.push(allOf(each, later(COST.apart)));
+  }
+  return anyOf(readings);
+}

@@ -1,0 +1,40 @@
+import { wordForms } from "./wordings.js";
+import { knownEndings, knownStarts } from "./vocabulary.js";
+
+const ALPHABETS = ["abcdefghijklmnopqrstuvwxyz", "абвгдежзиіклмнопрстуфхцчшщъыьэюя", "αβγδεζηθικλνξοπρστυφχψω"];
+const SHORTEST_WORD = 4;
+const LONGEST_WORD = 40;
+const MOST_CORRECTIONS = 8;
+
+/** Every word one slip away, the likeliest slips first: swapped, missing, extra and wrong letters. */
+function oneEditFrom(word) {
+  const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(word[1])) ?? word)];
+  const cuts = Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)]);
+  const inner = cuts.slice(0, -1);
+  const edits = new Set([
+    ...inner.map(([head, tail]) => head + tail.charAt(1) + tail[0] + tail.slice(2)),
+    ...cuts.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail)),
+    ...inner.map(([head, tail]) => head + tail.slice(1)),
+    ...inner.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail.slice(1))),
+  ]);
+  edits.delete(word);
+  return [...edits];
+}
+
+/** Mantelleitung is a word even where the catalogue only has "Mantelltg". */
+function endsInLongForm(edit, word) {
+  for (let cut = 0; cut <= edit.length - SHORTEST_WORD; cut += 1) {
+    const ending = edit.slice(cut);
+    if (word.endsWith(ending)) return false;
+    if (wordForms(ending).some((form) => cut === 0 || form.endsCompounds)) return true;
+  }
+  return false;
+}
+
+/** The words of the catalogue and of the abbreviation table that a word of letters may be a slip for. */
+export async function correctionsOf(db, word) {
+  if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD) return [];
+  const edits = oneEditFrom(word);
+  const finished = [...edits.filter((edit) => endsInLongForm(edit, word)), ...(await knownEndings(db, edits))];
+  return [...new Set([...finished, ...(await knownStarts(db, edits))])].slice(0, MOST_CORRECTIONS);
+}

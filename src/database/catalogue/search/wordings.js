@@ -1,0 +1,38 @@
+import { joinKeys, tokenize } from "../text/tokens.js";
+import { ABBREVIATIONS, ASIDE_WORDS, FILLER_WORDS } from "./abbreviations.js";
+
+const SHORTEST_HALF_WORD = 3;
+
+const readForms = (line) =>
+  line.split(", ").map((text) => {
+    const tokens = tokenize(text);
+    return { text: text.replace(/^[#-]/, ""), tokens, key: joinKeys(tokens), endsCompounds: text.startsWith("-") };
+  });
+
+function indexByKey(lines) {
+  const others = new Map();
+  for (const forms of lines.map(readForms)) {
+    for (const { key } of forms) others.set(key, [...(others.get(key) ?? []), ...forms]);
+  }
+  return others;
+}
+
+const lines = ABBREVIATIONS.split("\n").filter(Boolean);
+const units = indexByKey(lines.filter((line) => line.startsWith("#")));
+const words = indexByKey(lines.filter((line) => !line.startsWith("#")));
+const [fillers, asides] = [FILLER_WORDS, ASIDE_WORDS].map((line) => indexByKey([line]));
+
+export const isUnit = (key) => units.has(key);
+export const isFiller = (key) => fillers.has(key);
+export const startsAside = (key) => asides.has(key);
+
+/** All ways to write a unit or a word, the given one included. Empty for one that the table lacks. */
+export const unitForms = (key) => units.get(key) ?? [];
+export const wordForms = (key) => words.get(key) ?? [];
+
+/** The forms of the table's shortest word that begins like this. */
+export function completedForms(start) {
+  if (start.length < SHORTEST_HALF_WORD) return [];
+  const keys = [...words.keys()].filter((key) => key.startsWith(start));
+  return wordForms(keys.sort((left, right) => left.length - right.length)[0]);
+}
