@@ -12,7 +12,8 @@ export async function openBrowserDevice() {
   const id = await claimDevice();
   const files = await openFiles(id);
   // One exported preview serves every journey, and each names its own server.
-  const serverAddress = localStorage.getItem("serverAddress") ?? process.env.EXPO_PUBLIC_SERVER_ADDRESS ?? null;
+  const serverAddress =
+    localStorage.getItem("serverAddress") ?? `http://localhost:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 3000}`;
 
   return {
     name: `Browser (${id})`,
