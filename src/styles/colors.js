@@ -5,7 +5,7 @@ const light = {
   muted: "#42424d",
   page: "#f2f2f2",
   card: "#ffffff",
-  soft: "#ececee",
+  soft: "#e6e6e9",
   divider: "#e7e7e7",
   outline: "#71717a",
   bar: "#181818",

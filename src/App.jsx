@@ -1,0 +1,14 @@
+import { ExpoRoot } from "expo-router";
+import { DeviceContext } from "@/contexts/DeviceContext";
+import "@/styles/global.css";
+
+const routes = require.context("./app");
+
+/** An entry point hands in the `device`: everything that only a phone can do. */
+export default function App({ device }) {
+  return (
+    <DeviceContext value={device}>
+      <ExpoRoot context={routes} />
+    </DeviceContext>
+  );
+}

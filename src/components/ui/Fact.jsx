@@ -1,0 +1,15 @@
+import { View } from "react-native";
+import Text from "./Text";
+
+/** A value under its label. Shows nothing for an empty one. */
+export default function Fact({ label, value }) {
+  if (value == null || value === "") return null;
+  return (
+    <View>
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <Text>{value}</Text>
+    </View>
+  );
+}

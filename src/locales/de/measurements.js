@@ -1,0 +1,18 @@
+export default {
+  add: "Aufmaß erfassen",
+  empty: { title: "Noch kein Aufmaß", message: "Hier erfassen Sie Längen, Flächen und Stückzahlen für die Rechnung." },
+  title: "Aufmaß",
+  position: "Position",
+  text: "Beschreibung",
+  method: "Menge",
+  multiply: "Ausrechnen",
+  direct: "Eintippen",
+  numbers: { length: "Länge", width: "Breite", count: "Anzahl", directQuantity: "Wie viel?" },
+  factorHint: "Länge × Breite × Anzahl. Was Sie nicht brauchen, bleibt leer.",
+  directHint: "Gerundet wird auf zwei Stellen.",
+  result: "Menge: %{quantity}",
+  unit: "Einheit",
+  save: "Aufmaß speichern",
+  saved: "Aufmaß gespeichert",
+  deleted: "Aufmaß gelöscht",
+};

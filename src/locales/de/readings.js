@@ -1,0 +1,26 @@
+export default {
+  add: "Messwert erfassen",
+  empty: {
+    title: "Noch keine Messwerte",
+    message: "Tippen Sie ein, was Ihr Prüfgerät zeigt. Die App sagt sofort, ob der Wert passt.",
+  },
+  kinds: {
+    insulation: "Isolation",
+    loopImpedance: "Schleifen\u00adimpedanz",
+    rcdTime: "RCD-Auslösezeit",
+    rcdCurrent: "RCD-Auslösestrom",
+  },
+  verdicts: { passed: "Bestanden", failed: "Nicht bestanden", notAssessed: "Nicht bewertet" },
+  atLeast: "Nötig sind mindestens %{limit}.",
+  atMost: "Erlaubt sind höchstens %{limit}.",
+  noLimit: "Das Büro hat für diesen Stromkreis keinen Grenzwert hinterlegt.",
+  title: "Messwert",
+  circuit: "Stromkreis",
+  otherCircuit: "Anderer Stromkreis",
+  kind: "Was haben Sie gemessen?",
+  value: "Wert",
+  greaterThan: "Das Gerät zeigt „>“",
+  save: "Messwert speichern",
+  saved: "Messwert gespeichert",
+  deleted: "Messwert gelöscht",
+};

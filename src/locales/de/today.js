@@ -1,0 +1,18 @@
+export default {
+  noJobs: "Heute keine Aufträge – neu anlegen oder abgleichen",
+  sync: "Jetzt abgleichen",
+  yourJobs: "Ihre Aufträge",
+  noTimer: "Keine Zeit läuft",
+  since: { work: "Arbeit seit %{start}", travel: "Fahrt seit %{start}", break: "Pause seit %{start}" },
+  next: "Als Nächstes: %{job}",
+  allDone: "Für heute ist alles erledigt.",
+  whichJob: "Für welchen Auftrag?",
+  noOpenJob: "Für heute ist kein Auftrag offen.",
+  driveBack: "Rückfahrt von %{customer}",
+  drive: "Losfahren zu %{customer}",
+  arrive: "Angekommen, loslegen",
+  endBreak: "Pause ist vorbei",
+  endTravel: "Ich bin angekommen",
+  forgotten: "Diese Zeit läuft seit über 12 Stunden. Haben Sie vergessen, sie zu stoppen?",
+  setEnd: "Richtiges Ende eintragen",
+};

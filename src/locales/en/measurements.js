@@ -1,0 +1,18 @@
+export default {
+  add: "Add measurement",
+  empty: { title: "No measurements yet", message: "Record lengths, areas and counts for the invoice here." },
+  title: "Measurement",
+  position: "Position",
+  text: "Description",
+  method: "Quantity",
+  multiply: "Work it out",
+  direct: "Type it in",
+  numbers: { length: "Length", width: "Width", count: "Count", directQuantity: "How much?" },
+  factorHint: "Length × width × count. Leave out what you do not need.",
+  directHint: "It is rounded to two decimals.",
+  result: "Quantity: %{quantity}",
+  unit: "Unit",
+  save: "Save measurement",
+  saved: "Measurement saved",
+  deleted: "Measurement deleted",
+};

@@ -1,0 +1,26 @@
+export default {
+  add: "Add reading",
+  empty: {
+    title: "No test readings yet",
+    message: "Type in what your tester shows. The app says at once whether it passes.",
+  },
+  kinds: {
+    insulation: "Insulation",
+    loopImpedance: "Loop impedance",
+    rcdTime: "RCD trip time",
+    rcdCurrent: "RCD trip current",
+  },
+  verdicts: { passed: "Passed", failed: "Failed", notAssessed: "Not assessed" },
+  atLeast: "It must be %{limit} or more.",
+  atMost: "It must be %{limit} or less.",
+  noLimit: "The office has set no limit for this circuit.",
+  title: "Test reading",
+  circuit: "Circuit",
+  otherCircuit: "Another circuit",
+  kind: "What did you test?",
+  value: "Value",
+  greaterThan: "The tester shows “>”",
+  save: "Save reading",
+  saved: "Reading saved",
+  deleted: "Reading deleted",
+};

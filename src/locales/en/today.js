@@ -1,0 +1,18 @@
+export default {
+  noJobs: "No jobs today – create one or sync",
+  sync: "Sync now",
+  yourJobs: "Your jobs",
+  noTimer: "No timer running",
+  since: { work: "Working since %{start}", travel: "Travelling since %{start}", break: "On a break since %{start}" },
+  next: "Next: %{job}",
+  allDone: "Today's jobs are done.",
+  whichJob: "For which job?",
+  noOpenJob: "There is no open job for today.",
+  driveBack: "Drive back from %{customer}",
+  drive: "Drive to %{customer}",
+  arrive: "Arrived, begin work",
+  endBreak: "Break is over",
+  endTravel: "I have arrived",
+  forgotten: "This timer has run for over 12 hours. Did you forget to stop it?",
+  setEnd: "Set the real end",
+};
