@@ -1,5 +1,5 @@
 import { id, optional, optionalText, quantity, recordSchema, text, unit } from "./fields.js";
-import { multiplyDecimals, toHundredths } from "./numbers.js";
+import { multiplyDecimals, sumDecimals, toHundredths } from "./numbers.js";
 
 /** The direct quantity, or else the product of the factors given. Null when there is neither. */
 export function measuredQuantity({ length, width, count, directQuantity }) {
@@ -24,3 +24,7 @@ export const measurementSchema = recordSchema({
 });
 
 export const deriveMeasurement = (measurement) => ({ quantity: measuredQuantity(measurement) });
+
+/** Counts up the last number and keeps its width: 1 → 2, 01.09 → 01.10. */
+export const nextPosition = (position = "0") =>
+  position.replace(/\d+(?=\D*$)/, (digits) => sumDecimals([digits, 1]).padStart(digits.length, "0"));

@@ -1,0 +1,28 @@
+import { Stack } from "expo-router";
+import RunningStrip from "@/components/times/RunningStrip";
+import { FrameContext } from "@/contexts/LayoutContext";
+import { useWorkspace } from "@/contexts/WorkspaceContext";
+import { useTheme } from "@/styles/theme";
+
+export { default as ErrorBoundary } from "@/components/shell/CrashScreen";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+const JOB_FRAME = { strip: <RunningStrip /> };
+
+const withFrame = ({ route, children }) =>
+  route.name.startsWith("jobs/") ? <FrameContext value={JOB_FRAME}>{children}</FrameContext> : children;
+
+function Screens() {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenLayout={withFrame}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+    />
+  );
+}
+
+export default function SignedInLayout() {
+  return useWorkspace() && <Screens />;
+}

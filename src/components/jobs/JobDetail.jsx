@@ -1,0 +1,54 @@
+import { isLocked } from "@voltdocket/domain/jobs";
+import { router } from "expo-router";
+import { View } from "react-native";
+import JobTimers from "@/components/times/JobTimers";
+import Card from "@/components/ui/Card";
+import Screen from "@/components/ui/Screen";
+import Text from "@/components/ui/Text";
+import { useWording } from "@/contexts/WordingContext";
+import { formRoute } from "@/utils/routes";
+import JobSections from "./JobSections";
+import JobStatus from "./JobStatus";
+import LockedBanner from "./LockedBanner";
+import { placeOf } from "./placeOf";
+import { useJobActions } from "./useJobActions";
+
+export default function JobDetail({ job, records }) {
+  const { t, format } = useWording();
+  const actions = useJobActions();
+  const isEditable = !isLocked(job);
+
+  return (
+    <Screen
+      title={t("jobs.numbered", { number: job.number })}
+      headerAction={
+        isEditable && {
+          icon: "pencil-outline",
+          label: t("common.edit"),
+          onPress: () => router.navigate(formRoute("job", job)),
+        }
+      }
+      mainAction={isEditable && actions.addMaterial(job)}
+      otherActions={[isEditable && job.status !== "completed" && actions.finish(job)]}
+    >
+      <LockedBanner job={job} />
+      <Card title={job.title}>
+        <View>
+          <Text variant="strong">{job.customerName}</Text>
+          <Text variant="small" color="muted" selectable>
+            {placeOf(job)}
+          </Text>
+        </View>
+        {job.description ? <Text selectable>{job.description}</Text> : null}
+        <View className="flex-row flex-wrap items-center gap-2">
+          <JobStatus status={job.status} />
+          <Text variant="small" color="muted">
+            {format.date(job.plannedDate)}
+          </Text>
+        </View>
+      </Card>
+      {isEditable && <JobTimers job={job} />}
+      <JobSections job={job} records={records} />
+    </Screen>
+  );
+}

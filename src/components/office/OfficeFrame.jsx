@@ -1,0 +1,67 @@
+import { router, useSegments } from "expo-router";
+import { useMemo } from "react";
+import { ScrollView, View } from "react-native";
+import Header from "@/components/ui/Header";
+import Icon from "@/components/ui/Icon";
+import LicenceBanner from "@/components/ui/LicenceBanner";
+import Tappable from "@/components/ui/Tappable";
+import Text from "@/components/ui/Text";
+import { FrameContext, useLayout } from "@/contexts/LayoutContext";
+import { useWording } from "@/contexts/WordingContext";
+import { useTheme } from "@/styles/theme";
+import { OFFICE_SECTIONS } from "./sections";
+
+function SideItem({ section, label, icon }) {
+  const { colors } = useTheme();
+  const segments = useSegments();
+  const isCurrent = segments[segments.indexOf("office") + 1] === section;
+  const color = isCurrent ? "onPrimary" : "ink";
+
+  function open() {
+    router.dismissTo("/office");
+    if (section) router.push(`/office/${section}`);
+  }
+
+  return (
+    <Tappable
+      radius={12}
+      aria-current={isCurrent ? "page" : undefined}
+      onPress={open}
+      style={isCurrent && { backgroundColor: colors.primary }}
+      className="flex-row items-center gap-3 px-3"
+    >
+      <Icon name={icon} color={color} />
+      <Text variant={isCurrent ? "strong" : "body"} color={color}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** On a tablet, the office's screens share one header and a side list. On a phone they stand alone. */
+export default function OfficeFrame({ children }) {
+  const { t } = useWording();
+  const { isWide } = useLayout();
+  const frame = useMemo(() => ({ hasTabBar: true, isPane: isWide }), [isWide]);
+
+  return (
+    <View className="flex-1 bg-page">
+      {isWide && <Header title={t("common.tabs.office")} aside={<LicenceBanner isSmall />} />}
+      <View className="flex-1 flex-row">
+        {isWide && (
+          <View role="navigation" className="w-1/4 min-w-60 max-w-80 border-r border-divider bg-card">
+            <ScrollView contentContainerClassName="gap-2 p-3">
+              <SideItem label={t("common.officeStart")} icon="view-dashboard-outline" />
+              {OFFICE_SECTIONS.map(([section, icon]) => (
+                <SideItem key={section} section={section} label={t(`common.officeSections.${section}`)} icon={icon} />
+              ))}
+            </ScrollView>
+          </View>
+        )}
+        <View className="flex-1">
+          <FrameContext value={frame}>{children}</FrameContext>
+        </View>
+      </View>
+    </View>
+  );
+}

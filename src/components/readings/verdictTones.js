@@ -1,0 +1,1 @@
+export const VERDICT_TONES = { passed: "good", failed: "bad", notAssessed: "waiting" };
