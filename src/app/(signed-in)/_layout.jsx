@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import RunningStrip from "@/components/times/RunningStrip";
 import { FrameContext } from "@/contexts/LayoutContext";
 import { useWorkspace } from "@/contexts/WorkspaceContext";
+import { useMissingPdfs } from "@/hooks/report/useMissingPdfs";
 import { useTheme } from "@/styles/theme";
 
 export { default as ErrorBoundary } from "@/components/shell/CrashScreen";
@@ -15,6 +16,7 @@ const withFrame = ({ route, children }) =>
 
 function Screens() {
   const { colors } = useTheme();
+  useMissingPdfs();
   return (
     <Stack
       screenLayout={withFrame}
