@@ -61,3 +61,9 @@ export function isOpenTo(change, userId, memberships) {
   if (change.jobId) return memberships.has(change.jobId) || (change.entity !== "job" && change.userId === userId);
   return change.entity === "materialSet" || change.userId === userId;
 }
+
+export async function findRecordIdsOfJobs(db, jobIds) {
+  if (jobIds.length === 0) return [];
+  const rows = await db.all("SELECT id FROM record_changes WHERE job_id = ANY ($1) AND NOT deleted", [jobIds]);
+  return rows.map((row) => row.id);
+}
