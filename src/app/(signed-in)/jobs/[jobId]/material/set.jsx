@@ -1,0 +1,6 @@
+import WithJob from "@/components/jobs/WithJob";
+import SetForm from "@/components/material/SetForm";
+
+export default function SetFormRoute() {
+  return <WithJob screen={SetForm} />;
+}

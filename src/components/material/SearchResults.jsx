@@ -1,0 +1,36 @@
+import { useEffect, useRef } from "react";
+import Banner from "@/components/ui/Banner";
+import EmptyState from "@/components/ui/EmptyState";
+import List from "@/components/ui/List";
+import { useWording } from "@/contexts/WordingContext";
+import { useArticleSearch } from "@/hooks/material/useCatalogue";
+
+export default function SearchResults({ text, header, ...list }) {
+  const { t } = useWording();
+  const query = useArticleSearch(text);
+  const { articles, corrections = [], leftOut = [], text: answeredText } = query.data ?? {};
+  const scroller = useRef(null);
+  useEffect(() => void scroller.current?.scrollToOffset({ offset: 0, animated: false }), [answeredText]);
+
+  const changes = [
+    ...corrections.map((correction) => t("material.search.corrected", correction)),
+    ...leftOut.map((word) => t("material.search.leftOut", { word })),
+  ];
+
+  return (
+    <List
+      ref={scroller}
+      query={{ ...query, data: articles }}
+      header={
+        (header || changes.length > 0) && (
+          <>
+            {header}
+            {changes.length > 0 && <Banner icon="spellcheck" message={changes.join(" ")} />}
+          </>
+        )
+      }
+      empty={<EmptyState icon="magnify" title={t("material.search.nothing")} message={t("material.search.advice")} />}
+      {...list}
+    />
+  );
+}
