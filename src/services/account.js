@@ -35,9 +35,10 @@ export async function openAccount(device, { send = createTransport() } = {}) {
   /** Saves take turns, and `decide` sees the state at its turn, so a late reply cannot undo a sign-out. */
   function save(decide) {
     const turn = lastSave.then(async () => {
-      const changed = Object.entries(decide(getState())).filter(([key, value]) => !isEqual(value, getState()[key]));
+      const values = decide(getState());
+      const changed = Object.entries(values).filter(([key, value]) => !isEqual(value, getState()[key]));
       if (changed.length === 0) return;
-      await settings.write(Object.fromEntries(changed));
+      await settings.write(values);
       store.setState(Object.fromEntries(changed));
     });
     lastSave = turn.catch(() => {});
@@ -88,6 +89,7 @@ export async function openAccount(device, { send = createTransport() } = {}) {
     apiOf,
     signIn: ({ login, password }) => startSession("/auth/login", { login, password }),
     redeemCode: ({ login, code, password }) => startSession("/auth/redeem-code", { login, code, password }),
+    changePassword: (body) => requestAsCurrentUser({ method: "POST", path: "/auth/password", body }),
     setLanguage: (language) => save(() => ({ language })),
     close: () => lastSave.then(settings.close),
 
@@ -120,8 +122,9 @@ export async function openAccount(device, { send = createTransport() } = {}) {
     async signOut() {
       const { serverAddress, tokens } = getState();
       await save(() => NOBODY);
-      if (tokens)
-        send({ serverAddress, token: tokens.token, method: "POST", path: "/auth/logout", body: {} }).catch(() => {});
+      if (!tokens) return;
+      const body = { refreshToken: tokens.refreshToken };
+      send({ serverAddress, method: "POST", path: "/auth/logout", body }).catch(() => {});
     },
 
     updateSession: ({ licence, user }) =>

@@ -10,11 +10,12 @@ import { Problem } from "@voltdocket/domain/problem";
 import { z } from "zod";
 import { checkReachable, queueCode } from "../messages/sendCode.js";
 import { countAttempt } from "./attempts.js";
-import { signOutDevices } from "./devices.js";
 import { changePassword, redeemCode, refreshSession, signIn } from "./sessions.js";
+import { surrenderTokens } from "./tokens.js";
 
 const tags = ["Sign-in"];
 const BODY_LIMIT = 4096;
+const refreshTokenSchema = z.object({ refreshToken: z.string().max(100) });
 
 export async function routes(app) {
   const { db, senders, settings } = app;
@@ -49,7 +50,7 @@ export async function routes(app) {
     {
       bodyLimit: BODY_LIMIT,
       config: { public: true },
-      schema: { summary: "Renews both tokens", tags, body: z.object({ refreshToken: z.string().max(100) }) },
+      schema: { summary: "Renews both tokens", tags, body: refreshTokenSchema },
     },
     ({ body }) => refreshSession(db, body.refreshToken),
   );
@@ -96,8 +97,16 @@ export async function routes(app) {
     },
   );
 
-  app.post("/auth/logout", { schema: { summary: "Signs this device out", tags } }, async ({ account }) => {
-    await db.transaction((tx) => signOutDevices(tx, [account.deviceId], "notSignedIn"));
-    return {};
-  });
+  app.post(
+    "/auth/logout",
+    {
+      bodyLimit: BODY_LIMIT,
+      config: { public: true },
+      schema: { summary: "Signs out the device that holds this refresh token", tags, body: refreshTokenSchema },
+    },
+    async ({ body }) => {
+      await db.transaction((tx) => surrenderTokens(tx, body.refreshToken));
+      return {};
+    },
+  );
 }

@@ -18,7 +18,7 @@ const en = {
 
 const de = {
   greeting: ({ displayName }) => `Guten Tag ${displayName}!`,
-  address: ({ publicUrl }) => `Serveradresse: ${publicUrl}`,
+  address: ({ publicUrl }) => `Server-Adresse: ${publicUrl}`,
   code: ({ code }) => `Ihr Code: ${code}`,
   invitation: ({ companyName }) => ({
     subject: `${companyName} lädt Sie zu Voltdocket ein`,

@@ -1,1 +1,40 @@
-export default {};
+export default {
+  email: "E-Mail",
+  emailOrMobile: "E-Mail oder Handynummer",
+  password: "Passwort",
+  newPassword: "Neues Passwort",
+  newPasswordHint: "Mindestens %{minimum} Zeichen. Drei Wörter merkt man sich leicht.",
+  signIn: "Anmelden",
+  nothingLost: "Ihre Einträge sind weiter auf diesem Handy.",
+  welcome: {
+    title: "Guten Tag",
+    message: "Sagen Sie der App zuerst, wo der Server Ihres Betriebs ist. Die Adresse steht in Ihrer Einladung.",
+    start: "Server-Adresse eingeben",
+  },
+  code: {
+    title: "Ich habe einen Code",
+    label: "Code",
+    hint: "Die %{digits} Ziffern aus der Nachricht an Sie.",
+    sent: "Wenn es für %{login} ein Konto gibt, ist ein Code dorthin unterwegs.",
+    submit: "Speichern und anmelden",
+    askAgain: "Neuen Code anfordern",
+  },
+  forgot: {
+    title: "Passwort vergessen",
+    message: "Wir senden Ihnen einen Code. Damit wählen Sie ein neues Passwort.",
+    submit: "Code senden",
+  },
+  server: {
+    title: "Server-Adresse",
+    hint: "Sie steht in Ihrer Einladung, oder Sie fragen im Büro. Zum Beispiel: app.firma.de",
+    signsOut: "Mit einer anderen Adresse werden Sie abgemeldet. Ihre Einträge bleiben auf diesem Handy.",
+    submit: "Adresse speichern",
+  },
+  change: {
+    title: "Passwort ändern",
+    current: "Jetziges Passwort",
+    otherDevices: "Hier bleiben Sie angemeldet. Ihre anderen Geräte fragen nach dem neuen Passwort.",
+    submit: "Passwort speichern",
+    done: "Passwort geändert",
+  },
+};

@@ -1,1 +1,40 @@
-export default {};
+export default {
+  email: "Email",
+  emailOrMobile: "Email or mobile number",
+  password: "Password",
+  newPassword: "New password",
+  newPasswordHint: "At least %{minimum} characters. Three words are easy to remember.",
+  signIn: "Sign in",
+  nothingLost: "Your entries are still on this phone.",
+  welcome: {
+    title: "Welcome",
+    message: "First tell the app where your company's server is. The address is in your invitation.",
+    start: "Enter server address",
+  },
+  code: {
+    title: "I have a code",
+    label: "Code",
+    hint: "The %{digits} digits from the message you received.",
+    sent: "If %{login} has an account, a code is on its way there.",
+    submit: "Save and sign in",
+    askAgain: "Ask for a new code",
+  },
+  forgot: {
+    title: "Forgot password",
+    message: "We send you a code. With it you choose a new password.",
+    submit: "Send code",
+  },
+  server: {
+    title: "Server address",
+    hint: "It is in your invitation, or ask your office. For example: app.company.com",
+    signsOut: "Another address signs you out. Your entries stay on this phone.",
+    submit: "Save address",
+  },
+  change: {
+    title: "Change password",
+    current: "Current password",
+    otherDevices: "You stay signed in here. Your other devices will ask for the new password.",
+    submit: "Save password",
+    done: "Password changed",
+  },
+};
