@@ -1,7 +1,7 @@
 import { lineTotal, sumLines } from "./material.js";
 import { sumDecimals, toHundredths } from "./numbers.js";
 import { isAfterSignature } from "./reports.js";
-import { netMinutes, totalMinutes } from "./times.js";
+import { netMinutes } from "./times.js";
 
 /** A net price is what the contractor pays: it is only ever a cost, and leaves the line without a selling price. */
 export function amountsOf(line) {
@@ -27,12 +27,10 @@ export function billableTimes(entries, report) {
   return [...rows.values()].filter(({ minutes }) => minutes > 0);
 }
 
-/** Running timers count up to `now`, if it is given. */
-export function jobTotals(records, now) {
-  const material = pricedMaterial(records.materialLine);
+export function materialTotals(lines) {
+  const material = pricedMaterial(lines);
   const sumOf = (name) => toHundredths(sumDecimals(material.map((row) => row[name] ?? 0)));
   return {
-    minutes: totalMinutes(records.timeEntry, { now }),
     sellingTotal: sumOf("sellingTotal"),
     costTotal: sumOf("costTotal"),
     withoutSellingPrice: material.filter((row) => row.sellingPrice === null).length,

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { PRICE_BASES, PRICE_KINDS } from "./articles.js";
-import { id, optional, price } from "./fields.js";
+import { PRICE_KINDS } from "./articles.js";
+import { id, price } from "./fields.js";
 import { jobSchema } from "./jobs.js";
+import { materialLineSchema } from "./material.js";
 import { Problem } from "./problem.js";
 
 export const MAX_EXPORT_JOBS = 50;
@@ -14,15 +15,12 @@ const { title, description, plannedDate } = jobSchema.shape;
 /** What the office decides about a job. The site names its customer. */
 export const jobPlanSchema = z.object({ siteId: id, title, description, plannedDate, assignedUserId: id });
 
-/** A job for a typed-in customer can be changed before it is linked to a site. */
-export const unlinkedJobPlanSchema = jobPlanSchema.extend({ siteId: optional(id) });
-
 /** Only the fields that are named change, so a technician's edit of the others stays. */
 export const jobChangeSchema = jobPlanSchema.extend({ description: description.unwrap() }).partial();
 
 export const linePriceSchema = z.object({
   price,
-  priceBasis: z.literal(PRICE_BASES).default(1),
+  priceBasis: materialLineSchema.shape.priceBasis,
   priceKind: z.enum(PRICE_KINDS).default("list"),
 });
 

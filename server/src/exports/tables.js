@@ -1,7 +1,7 @@
-import { amountsOf, billableTimes, jobTotals, pricedMaterial } from "@voltdocket/domain/invoicing";
+import { amountsOf, billableTimes, materialTotals, pricedMaterial } from "@voltdocket/domain/invoicing";
 import { verdictOf } from "@voltdocket/domain/readings";
 import { isAfterSignature } from "@voltdocket/domain/reports";
-import { netMinutes } from "@voltdocket/domain/times";
+import { netMinutes, totalMinutes } from "@voltdocket/domain/times";
 import { localTime } from "./localTime.js";
 import { mark, number, text } from "./spreadsheets.js";
 
@@ -11,7 +11,9 @@ const VERDICTS = { passed: "passed", failed: "failed", notAssessed: "not assesse
 
 const jobs = {
   name: "jobs",
-  rowsOf: ({ job, records, report, pdfName }) => [{ ...job, ...jobTotals(records), report, pdfName }],
+  rowsOf: ({ job, records, report, pdfName }) => [
+    { ...job, ...materialTotals(records.materialLine), minutes: totalMinutes(records.timeEntry), report, pdfName },
+  ],
   columns: {
     title: text("title"),
     description: text("description"),

@@ -10,8 +10,17 @@ const LATE_ENTRIES = `
   FROM late_entries AS late JOIN users ON users.id = late.user_id
   WHERE late.company_id = $1`;
 
-export const findLateEntries = (db, companyId, jobIds) =>
-  db.all(`${LATE_ENTRIES} AND late.job_id = ANY ($2) ORDER BY late.received_at, late.id`, [companyId, jobIds]);
+/** An edit comes with the `exportedRecord` that it corrects. */
+export async function findLateEntries(db, companyId, jobIds) {
+  const entries = await db.all(`${LATE_ENTRIES} AND late.job_id = ANY ($2) ORDER BY late.received_at, late.id`, [
+    companyId,
+    jobIds,
+  ]);
+  for (const entry of entries.filter(({ change }) => change === "edit")) {
+    [entry.exportedRecord] = await findRecords(db, companyId, entry.entity, [entry.recordId]);
+  }
+  return entries;
+}
 
 async function refuseOverlap(tx, entry) {
   const others = await tx.all(

@@ -1,5 +1,6 @@
 import { Problem } from "@voltdocket/domain/problem";
 import { isAfterSignature, newestFirst, standingReport } from "@voltdocket/domain/reports";
+import { findCompanyDetails } from "../../masterData/company.js";
 import { loadJobs } from "../../sync/jobData.js";
 import { findUpload } from "../../uploads/store.js";
 import { findLateEntries } from "../attention/lateEntries.js";
@@ -38,6 +39,7 @@ export function findJobDetail(db, companyId, id) {
     const workReport = await describeReports(tx, companyId, records.workReport, report);
     return {
       ...job,
+      currency: (await findCompanyDetails(tx, companyId)).currency,
       exportId: exported?.exportId ?? null,
       records: { ...records, timeEntry, workReport },
       lateEntries: await findLateEntries(tx, companyId, [id]),

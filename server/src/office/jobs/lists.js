@@ -51,7 +51,7 @@ export const listExportQueue = (db, companyId, { after }) =>
 
 export const findJobSummaries = (db, companyId, ids) =>
   db.all(
-    `${jobSummaries(EXPORT_OBSTACLES)} WHERE jobs.company_id = $1 AND jobs.id = ANY ($2)
+    `${jobSummaries(EXPORT_OBSTACLES, UNPRICED_COUNT)} WHERE jobs.company_id = $1 AND jobs.id = ANY ($2)
      ORDER BY jobs.planned_date, jobs.number`,
     [companyId, ids],
   );

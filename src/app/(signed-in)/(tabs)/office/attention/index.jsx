@@ -1,0 +1,5 @@
+import AttentionList from "@/components/office/attention/AttentionList";
+
+export default function AttentionRoute() {
+  return <AttentionList />;
+}

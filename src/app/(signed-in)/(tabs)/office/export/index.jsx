@@ -1,0 +1,5 @@
+import ExportQueue from "@/components/office/export/ExportQueue";
+
+export default function ExportQueueRoute() {
+  return <ExportQueue />;
+}

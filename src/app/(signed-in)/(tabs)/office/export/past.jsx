@@ -1,0 +1,5 @@
+import PastExports from "@/components/office/export/PastExports";
+
+export default function PastExportsRoute() {
+  return <PastExports />;
+}

@@ -1,0 +1,1 @@
+export const inOneLine = (...parts) => parts.filter(Boolean).join(" · ");

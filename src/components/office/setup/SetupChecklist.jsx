@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import Button from "@/components/ui/Button";
+import Heading from "@/components/ui/Heading";
+import Pill from "@/components/ui/Pill";
+import Progress from "@/components/ui/Progress";
+import Row from "@/components/ui/Row";
+import RowCard from "@/components/ui/RowCard";
+import { useWording } from "@/contexts/WordingContext";
+import { useChecklist } from "@/hooks/office/useChecklist";
+
+// Each step is done in the office section of the same name.
+const STEPS = ["company", "customers", "catalogue", "team", "licence", "release"];
+
+export default function SetupChecklist() {
+  const { t } = useWording();
+  const { done, hide } = useChecklist();
+  if (!done) return null;
+  const count = STEPS.filter((step) => done[step]).length;
+
+  return (
+    <RowCard>
+      <View className="gap-1 py-3">
+        <Heading>{t("office.setup.title")}</Heading>
+        <Progress
+          label={t("office.setup.progress", { done: count, total: STEPS.length })}
+          share={count / STEPS.length}
+        />
+      </View>
+      {STEPS.map((step) =>
+        done[step] ? (
+          <Row
+            key={step}
+            title={t(`office.setup.steps.${step}`)}
+            trailing={
+              <View>
+                <Pill tone="good" icon="check" label={t("office.setup.done")} />
+              </View>
+            }
+          />
+        ) : (
+          <Row
+            key={step}
+            title={t(`office.setup.steps.${step}`)}
+            detail={t(`office.setup.hints.${step}`)}
+            onPress={() => router.navigate(`/office/${step}`)}
+          />
+        ),
+      )}
+      <Button kind="link" label={t("office.setup.hide")} onPress={hide} />
+    </RowCard>
+  );
+}
