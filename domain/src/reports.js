@@ -54,8 +54,8 @@ const headingSchema = z.object({
   companyAddress: optionalText(300),
   companyContact: optionalText(400),
   jobNumber: text(20),
-  customerName: text(120),
-  siteLabel: optionalText(120),
+  customerName: text(200),
+  siteLabel: optionalText(200),
   siteAddress: optionalText(300),
   userNames: z.record(id, text(120)),
 });

@@ -23,11 +23,13 @@ export const SIZES = {
 
 const { text, title, cellPadding } = SIZES;
 
+// Only iOS knows -webkit-touch-callout, and it gets the same margins from the print call instead.
+// With less room than the body's least width, both phones scale the page down and wrap no differently.
 export const STYLE_SHEET = `
-@page { size: A4; margin: 15mm; }
+@supports not (-webkit-touch-callout: none) { @page { size: A4; margin: 15mm; } }
 * { box-sizing: border-box; margin: 0; }
-html { -webkit-text-size-adjust: none; }
-body { color: ${ink}; font: ${text.fontSize}px/${text.lineHeight}px Arial, Helvetica, Roboto, sans-serif; font-variant-ligatures: none; }
+html { -webkit-text-size-adjust: none; color: ${ink}; }
+body { min-width: ${SIZES.pageWidth}px; font: ${text.fontSize}px/${text.lineHeight}px Arial, Helvetica, Roboto, sans-serif; font-variant-ligatures: none; }
 p, h1, h2, th, td { white-space: pre-wrap; overflow-wrap: break-word; tab-size: 4; }
 section + section { page-break-before: always; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; }

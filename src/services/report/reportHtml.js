@@ -4,7 +4,9 @@ import { STYLE_SHEET } from "./pageStyle.js";
 import { paginate } from "./paginate.js";
 import { penWidth } from "./signature.js";
 
-const markupOf = (value) => (Array.isArray(value) ? value.map(markupOf).join("") : (value.markup ?? escapeHtml(value)));
+// A run of empty lines could fill a page with nothing.
+const textOf = (value) => escapeHtml(value).replace(/\n\s*\n/g, "\n\n");
+const markupOf = (value) => (Array.isArray(value) ? value.map(markupOf).join("") : (value.markup ?? textOf(value)));
 
 /** A template that escapes every value put into it, other than the result of another such template. */
 const safe = (parts, ...values) => ({

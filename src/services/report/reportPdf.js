@@ -27,10 +27,6 @@ export async function ensurePdf(device, report, name = pdfName(report)) {
   }
 }
 
-export async function sharePdf(device, report) {
-  await device.sharing.share(await ensurePdf(device, report), "application/pdf");
-}
-
 /** Tries again for each PDF that the queue is waiting for, and tells how many it made. */
 export async function makeMissingPdfs(device, records) {
   let made = 0;

@@ -57,8 +57,8 @@ function timeTables({ heading, snapshot }, wording) {
 }
 
 const materialTable = (lines, { t, format }) => ({
-  title: t("report.material.title"),
-  columns: [detail(t("report.material.number"), 96), subject(t("report.description")), amount(t("report.quantity"))],
+  title: t("jobs.sections.materialLine"),
+  columns: [detail(t("report.articleNo"), 96), subject(t("report.description")), amount(t("report.quantity"))],
   rows: sumLines(lines).map((line) => ({
     cells: [line.articleNo, line.text, format.quantity(line.quantity, line.unit)],
   })),
@@ -72,7 +72,7 @@ function measurementRow(measurement, format) {
 }
 
 const measurementTable = (measurements, { t, format }) => ({
-  title: t("report.measurements.title"),
+  title: t("jobs.sections.measurement"),
   columns: [
     { ...detail(t("report.measurements.position"), 96), needsLabel: true },
     subject(t("report.description")),
@@ -99,27 +99,27 @@ function readingRow(reading, { t, format }) {
 }
 
 const readingTable = (readings, wording) => ({
-  title: wording.t("report.readings.title"),
+  title: wording.t("jobs.sections.testReading"),
   columns: [
-    subject(wording.t("report.readings.circuit")),
+    subject(wording.t("readings.circuit")),
     detail(wording.t("report.readings.test"), 144),
     detail(wording.t("report.readings.limit"), 96),
     detail(wording.t("report.readings.result"), 116),
-    { ...amount(wording.t("report.readings.value")), width: 84 },
+    { ...amount(wording.t("readings.value")), width: 84 },
   ],
   rows: readings.map((reading) => readingRow(reading, wording)),
 });
 
 function diaryRow(entry, { t, format }) {
   const remarks = ["obstacles", "weather", "staff"].map(
-    (field) => entry[field] && t(`report.diary.remarks.${field}`, { text: entry[field] }),
+    (field) => entry[field] && [t(`diary.${field}`), entry[field]].join(": "),
   );
   return { cells: [format.date(entry.date), joined([entry.workDone, ...remarks], "\n")] };
 }
 
 const diaryTable = (entries, wording) => ({
-  title: wording.t("report.diary.title"),
-  columns: [detail(wording.t("report.date"), 96), subject(wording.t("report.diary.workDone"))],
+  title: wording.t("jobs.sections.diaryEntry"),
+  columns: [detail(wording.t("report.date"), 96), subject(wording.t("diary.workDone"))],
   rows: sortedBy("date", entries).map((entry) => diaryRow(entry, wording)),
 });
 

@@ -16,9 +16,9 @@ function extentOf(points, axis) {
 /** The pad's strokes as SVG path data, cropped to the ink. A stray touch is not a signature. */
 export function traceStrokes(strokes) {
   const points = strokes.flat();
-  if (points.length > MAX_POINTS) throw new Problem("signatureTooLong");
+  if (points.length > MAX_POINTS) throw new Problem("signatureTooLong", {}, "signature");
   const [across, down] = [extentOf(points, "x"), extentOf(points, "y")];
-  if (Math.max(across.length, down.length) < SMALLEST_SIGNATURE) throw new Problem("signatureEmpty");
+  if (Math.max(across.length, down.length) < SMALLEST_SIGNATURE) throw new Problem("signatureEmpty", {}, "signature");
 
   const place = ({ x, y }) => `${Math.round(x - across.start + MARGIN)} ${Math.round(y - down.start + MARGIN)}`;
   // Each stroke starts with a line to its own first point, so that the dot on an i is drawn too.

@@ -1,0 +1,138 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { createPrinter } from "../../dev/server/print.js";
+import { SIZES } from "../../src/services/report/pageStyle.js";
+import { reportHtml } from "../../src/services/report/reportHtml.js";
+import { countSignatures, pageTexts, paperSize } from "../support/pdf.js";
+import { materialLines, sampleReport, TECHNICIAN } from "../support/sampleReport.js";
+
+const printer = createPrinter();
+after(printer.close);
+
+const print = (report) => printer.toPdf(reportHtml(report));
+
+/** Prints on a page as small as the one that iOS lays out. */
+function printAsOnIos(report) {
+  const page = `@page { size: ${SIZES.pageWidth}px ${SIZES.pageHeight}px; margin: 0 }`;
+  return printer.toPdf(reportHtml(report).replace("</style>", `${page}</style>`));
+}
+
+function assertWholePages(pdf, { signatures = 2 } = {}) {
+  const pages = pageTexts(pdf);
+  pages.forEach((text, index) => {
+    const isLast = index === pages.length - 1;
+    if (pages.length > 1) assert.ok(text.includes(`Page ${index + 1} of ${pages.length}`), "a page ran over");
+    assert.equal(text.includes("Customer’s signature Technician’s signature"), isLast);
+  });
+  assert.equal(countSignatures(pdf, pages.length), signatures);
+  return pages;
+}
+
+test("with 1 to 80 lines, signatures stay with their labels, heads repeat and no page is blank", async () => {
+  for (let count = 1; count <= 80; count += 1) {
+    const lines = materialLines(count);
+    const pages = assertWholePages(await print(sampleReport({ materialLine: lines })));
+
+    for (const text of pages)
+      assert.match(text, /Material Article no\. Description Quantity A1\d{3} /, `${count} lines`);
+    assert.deepEqual(
+      pages.join(" ").match(/A1\d{3}/g),
+      lines.map((line) => line.articleNo),
+    );
+  }
+});
+
+test("a report with nothing recorded is one A4 page", async () => {
+  const pdf = await print(sampleReport());
+
+  assert.equal(paperSize(pdf), "A4");
+  const [text, ...more] = assertWholePages(pdf);
+  assert.deepEqual(more, []);
+  for (const fact of [
+    "Brightwire Electrical",
+    "Foundry Road 12",
+    "B-17",
+    "Harbour Bakery",
+    "Mill Lane 4",
+    "Ada Marsh",
+  ]) {
+    assert.ok(text.includes(fact), fact);
+  }
+});
+
+test("wide, long and unbroken texts fit their pages, also on the smaller page of iOS", async () => {
+  for (const piece of [
+    "WMW ",
+    "W",
+    "KABELKANAL-DECKEL ",
+    "Außenwand 0808 ",
+    "😀",
+    "配電盤",
+    "a\tb ",
+    "line of text\n",
+  ]) {
+    const text = (length) => piece.repeat(Math.floor(length / piece.length));
+    const report = sampleReport({
+      company: { name: text(60), address: text(100) },
+      job: { title: text(120), description: text(200) },
+      materialLine: materialLines(30).map((line, index) => ({ ...line, text: text(15 + index * 5) })),
+      testReading: Array(9).fill({ circuit: text(120), kind: "rcdCurrent", value: "9999999" }),
+      diaryEntry: Array(3).fill({ date: "2027-01-07", workDone: text(400) }),
+      signing: { customerSignature: null, customerAbsentReason: text(200) },
+    });
+
+    assertWholePages(await printAsOnIos(report), { signatures: 1 });
+  }
+});
+
+test("a text taller than a page runs on, and loses no line", async () => {
+  const steps = Array.from({ length: 150 }, (_, index) => `Step${index}`);
+  const pdf = await print(sampleReport({ diaryEntry: [{ date: "2027-01-07", workDone: steps.join("\n") }] }));
+
+  const pages = pageTexts(pdf);
+  assert.deepEqual(pages.join(" ").match(/Step\d+/g), steps);
+  assert.ok(pages.every(Boolean));
+  assert.match(pages.at(-1), /Technician’s signature/);
+  assert.equal(countSignatures(pdf, pages.length), 2);
+});
+
+test("a run of empty lines makes no blank page", async () => {
+  const pdf = await print(sampleReport({ job: { description: `Before${"\n \n".repeat(200)}After` } }));
+
+  assert.equal(assertWholePages(pdf).length, 1);
+});
+
+test("markup, quotes, Ω and emoji print as typed in every field", async () => {
+  const typed = [];
+  const next = () => {
+    typed.push(`<i>"'Ω😀${typed.length + 10}`);
+    return typed.at(-1);
+  };
+  const time = { type: "work", start: "2027-01-07T07:00:00Z", end: "2027-01-07T08:00:00Z" };
+  const markup = "</td></table><script>alert(1)</script> &amp; <!-- %{name} $& ${x}";
+  const report = sampleReport({
+    company: { name: next(), address: next(), phone: next() },
+    job: {
+      number: next(),
+      title: next(),
+      description: markup,
+      customerName: next(),
+      siteLabel: next(),
+      siteAddress: next(),
+    },
+    timeEntry: [
+      { ...time, user: { id: crypto.randomUUID(), displayName: next() }, activityName: next(), note: next() },
+    ],
+    materialLine: [{ articleNo: next(), text: next(), quantity: "1", unit: next() }],
+    measurement: [{ position: next(), text: next(), length: "2", unit: next() }],
+    testReading: [{ circuit: next(), kind: "insulation", value: "999", greaterThan: true }],
+    diaryEntry: [{ date: "2027-01-07", weather: next(), staff: next(), workDone: next(), obstacles: next() }],
+    signing: { customerSignature: null, customerAbsentReason: next() },
+  });
+  report.heading.userNames[TECHNICIAN.id] = next();
+  const signed = sampleReport({ signing: { signerName: next() } });
+
+  // A PDF's text may give the Greek letter back as the ohm sign, which has the same glyph.
+  const text = [...pageTexts(await print(report)), ...pageTexts(await print(signed))].join(" ").normalize();
+  for (const value of [...typed, markup, ">999 MΩ"]) assert.ok(text.includes(value), value);
+});
