@@ -1,11 +1,13 @@
 import { z } from "zod";
 import { PRICE_KINDS } from "./articles.js";
+import { id } from "./fields.js";
+import { UPLOAD_PURPOSES } from "./uploads.js";
 
 const MB = 1024 * 1024;
 
 export const FILE_LIMITS = {
   files: 200,
-  deliveryBytes: 1024 * MB,
+  deliveryBytes: UPLOAD_PURPOSES.catalogue.megabytes * MB,
   articles: 2_000_000,
   groups: 100_000,
   renumberings: 100_000,
@@ -13,7 +15,7 @@ export const FILE_LIMITS = {
   unpackedWorkbookBytes: 500 * MB,
   workbookTextBytes: 50 * MB,
   columns: 1024,
-  customerFileBytes: 10 * MB,
+  customerFileBytes: UPLOAD_PURPOSES.customers.megabytes * MB,
   customerRows: 50_000,
 };
 
@@ -74,7 +76,10 @@ const tableOptions = (fields) =>
     columns: z.partialRecord(z.enum(fields), columnIndex),
   });
 
-export const customerListOptions = tableOptions(CUSTOMER_LIST_FIELDS).partial();
+export const customerImportSchema = z.object({
+  uploadId: id,
+  options: tableOptions(CUSTOMER_LIST_FIELDS).partial().default({}),
+});
 
 export const priceListOptions = tableOptions(PRICE_LIST_FIELDS)
   .extend({ priceScale: z.literal(PRICE_SCALES), decimalMark: z.enum(DECIMAL_MARKS), priceKind: z.enum(PRICE_KINDS) })

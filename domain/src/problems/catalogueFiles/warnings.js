@@ -36,6 +36,14 @@ export default {
     en: "No column of units was found. New articles are counted in pieces.",
     de: "Es wurde keine Spalte mit Einheiten gefunden. Neue Artikel werden in Stück gezählt.",
   },
+  listWithoutAddresses: {
+    en: "No column of addresses was found. Each new customer gets one site with no address.",
+    de: "Es wurde keine Spalte mit Adressen gefunden. Jeder neue Kunde bekommt eine Baustelle ohne Adresse.",
+  },
+  customersJoinedByName: {
+    en: "Rows with no customer number that were joined to an earlier row of the same name: %{count}, such as line %{line}.",
+    de: "Zeilen ohne Kundennummer, die einer früheren Zeile mit demselben Namen zugeordnet wurden: %{count}, zum Beispiel Zeile %{line}.",
+  },
   articlesWithoutPrice: {
     en: "Articles with no price: %{count}, such as in line %{line}.",
     de: "Artikel ohne Preis: %{count}, zum Beispiel in Zeile %{line}.",

@@ -1,4 +1,4 @@
-import { foldHeading, matchHeadings } from "../tables/headings.js";
+import { foldHeading, matchHeadings, whole } from "../tables/headings.js";
 
 const NUMBER = "(nr|nummer|no|number|num|code|id|ref)";
 const ITEM = "(artikel|art|produkt|material|mat|waren|article|item|product|part|stock)";
@@ -6,7 +6,6 @@ const MONEY = "(in)?(eur|euro|chf|gbp|usd|cents?|ct|pence)?";
 const VAT = "((ohne|zzgl|exkl|excl?|excluding|o)(mwst|ust|vat))?";
 const PER = "((je|pro|per)?(\\d*(m|st|stk|stueck|pcs|me|pe|einheit|unit|each|ea|meter|metre)|\\d+))?";
 
-const whole = (pattern) => new RegExp(`^(${pattern})$`);
 const priceHeading = (pattern) => whole(`(${pattern})${VAT}${MONEY}${PER}${MONEY}${VAT}`);
 
 export const PRICE_LIST_HEADINGS = {

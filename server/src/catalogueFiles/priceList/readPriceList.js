@@ -107,5 +107,5 @@ export async function readPriceList(file, { findings, folder, options: correctio
   await emit(buckets, { file: file.name, action, decimalMark, priceScale: settled.priceScale, hasPrices }, findings);
   // A stored price keeps its basis.
   const kept = hasPrices ? absentFields : [...absentFields, "priceBasis"];
-  return { ...summary, absentFields: kept, currency: [...currencies][0] ?? null };
+  return { ...summary, absentFields: [...kept, "metalSurcharge"], currency: [...currencies][0] ?? null };
 }

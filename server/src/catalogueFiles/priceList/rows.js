@@ -1,13 +1,10 @@
 import { checkArticleNo } from "../entries.js";
 import { joinTexts } from "../files/text.js";
 import { UnreadableRow } from "../findings.js";
-import { cellText, identifierIn, isErrorCell } from "../tables/openTable.js";
+import { cellText, identifierIn, saysTotal, wordsIn } from "../tables/cells.js";
 import { knownUnit } from "../units.js";
 import { basisInHeading } from "./columns.js";
 import { currencyIn, readPriceBasis, readQuantityAndUnit, readWrittenPrice } from "./prices.js";
-
-const TOTAL =
-  /^((zwischen|gesamt|end)?summe|gesamt(ergebnis|betrag)?|ergebnis|übertrag|(sub|grand )?totals?|sum)\b:?( \W*\d.*)?$/i;
 
 /**
  * Reads the rows of one price list into the values of an article. On the way it gathers what only the whole list can
@@ -63,12 +60,12 @@ export function createRowReader(headings, { columns, priceKind }) {
 
   function isTotal(row) {
     const articleNo = cellText(row, columns.articleNo);
-    if (articleNo) return TOTAL.test(articleNo) && !/\p{L}/u.test(cellText(row, columns.text) ?? "");
-    return row.cells.some((cell) => TOTAL.test(cell.trim()));
+    if (articleNo) return saysTotal(articleNo) && !/\p{L}/u.test(cellText(row, columns.text) ?? "");
+    return row.cells.some(saysTotal);
   }
 
   function read(row) {
-    const text = (field) => (isErrorCell(row, columns[field]) ? "" : cellText(row, columns[field]));
+    const text = (field) => wordsIn(row, columns[field]);
     const articleNo = checkArticleNo(identifierIn(row, columns.articleNo));
     const { price, priceKind, basis } = pricingOf(row);
     const [mainGroup, subGroup] = [text("mainGroup"), text("subGroup")].filter(Boolean);

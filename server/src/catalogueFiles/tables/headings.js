@@ -9,6 +9,8 @@ export const foldHeading = (heading) =>
     .replace(/[äöüß#]/g, (letter) => UMLAUTS[letter])
     .replace(/[^a-z0-9]/g, "");
 
+export const whole = (pattern) => new RegExp(`^(${pattern})$`);
+
 /**
  * Gives the column of each field that a row of headings names. `vocabulary` lists each field's patterns, the surest
  * first. Surer matches are settled first, so "Artikel" is the text beside "Artikelnummer" and the number beside

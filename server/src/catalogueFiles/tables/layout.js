@@ -1,12 +1,11 @@
 import { cleanText } from "../files/text.js";
+import { isBlankRow } from "./cells.js";
 import { matchHeadings } from "./headings.js";
 
 const ROWS_TO_STUDY = 100;
 
 const filledCount = (row) => row.cells.filter(Boolean).length;
 const hasNumber = (row) => row.cells.some((cell) => /^\W*\d[\d\W]*$/.test(cell));
-
-export const isBlankRow = (row) => row.cells.every((cell) => cell === "" || cleanText(cell) === "");
 
 async function readTopRows(reading) {
   const top = [];

@@ -1,37 +1,14 @@
 import { FILE_LIMITS } from "@voltdocket/domain/catalogueFiles";
-import { cleanText, shorten } from "../files/text.js";
+import { shorten } from "../files/text.js";
 import { UnreadableRow } from "../findings.js";
+import { cellText, isBlankRow } from "./cells.js";
 import { openCsv } from "./csv.js";
-import { isBlankRow, studyLayout } from "./layout.js";
+import { studyLayout } from "./layout.js";
 import { openWorkbook } from "./workbook.js";
 
 const PREVIEW_ROWS = 5;
 const PREVIEW_LINES = 15;
 const PREVIEW_CELL_LENGTH = 60;
-
-// ="0017" and '0017 are how exports keep a spreadsheet from dropping zeros.
-const FORCED_TEXT = /^="(.*)"$|^'(\d.*)$/;
-const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-ZÜ/0]+[!?])$/;
-const EXPONENT = /^\d([.,]\d+)?E\+\d+$/i;
-
-/** A cell's cleaned text. It is undefined for a field that has no column. */
-export function cellText(row, column) {
-  if (column === undefined) return undefined;
-  const text = cleanText(row.cells[column] ?? "");
-  return text[0] === "=" || text[0] === "'" ? text.replace(FORCED_TEXT, "$1$2") : text;
-}
-
-export const isErrorCell = (row, column) =>
-  row.types?.[column] === "error" || SPREADSHEET_ERROR.test(row.cells[column]?.trim());
-
-/** The text of a cell that identifies its row, unless a spreadsheet has turned it into something else. */
-export function identifierIn(row, column) {
-  const value = cellText(row, column);
-  if (row.types?.[column] === "date" || isErrorCell(row, column) || EXPONENT.test(value)) {
-    throw new UnreadableRow("numberSpoiled", { value });
-  }
-  return value;
-}
 
 /**
  * Opens a CSV or XLSX file as a table. The sheet or separator, the row of headings and the columns are those that fit
@@ -93,7 +70,7 @@ export async function openTable(file, vocabulary, options) {
           findings.addUnreadable(reason, { ...place, articleNo: cellText(row, neededColumns[0]), excerpt });
         }
       }
-      await onPosition(position);
+      await onPosition?.(position);
     }
   }
 
