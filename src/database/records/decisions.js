@@ -2,26 +2,11 @@ import { isLive, JOB_ENTITIES, RECORD_KINDS } from "@voltdocket/domain/records";
 import { refreshJobStatus } from "./jobStatus.js";
 import { dropOpsOf, opsOf, retryFailedOp } from "./queue.js";
 import { revertToServer } from "./serverVersions.js";
-import { versionToUse } from "./syncItems.js";
-import { queueOrderSend, writeChanges } from "./write.js";
 
 // What the user can do about an item of `listProblems`, given its id. Deciding twice does nothing more.
 
-/** Closes a notice. For a conflict this keeps the server's version. */
-export async function dismiss(tx, id) {
-  await tx.run("DELETE FROM notices WHERE id = ? AND kind <> 'late'", [id]);
-  await tx.run("UPDATE notices SET is_open = 0 WHERE id = ?", [id]);
-}
-
-export async function preferMine(tx, id, context, options) {
-  const notice = await tx.find("notices", id);
-  if (notice?.kind !== "conflict") return;
-  const { entity, recordId, details } = notice;
-  const fields = versionToUse(notice, await tx.find(entity, recordId));
-  await writeChanges(tx, [{ entity, id: recordId, fields, remove: fields.deleted }], context, options);
-  if (details.wasToBeSent) await queueOrderSend(tx, recordId);
-  await dismiss(tx, id);
-}
+/** Closing a conflict keeps the server's version. */
+export const setNoticeOpen = (tx, id, isOpen) => tx.run("UPDATE notices SET is_open = ? WHERE id = ?", [isOpen, id]);
 
 export async function sendAgain(tx, ids) {
   for (const id of ids) {

@@ -27,6 +27,7 @@ export async function openRecords(device, name, { getSession, findSite }) {
   const lastChange = createStore({ origin: null });
   const nextInstant = createClock();
 
+  const announce = (origin) => lastChange.setState({ origin });
   const context = () => ({ session: getSession(), findSite, nextInstant });
   const inTransaction = (work) =>
     db.transaction((statements) => work({ ...tablesOn(statements, columns), newId: () => device.randomId() }));
@@ -35,7 +36,7 @@ export async function openRecords(device, name, { getSession, findSite }) {
   async function change(origin, work) {
     const [result, newCounts] = await inTransaction(async (tx) => [await work(tx), await countQueue(tx)]);
     counts.setState(newCounts);
-    if (origin) lastChange.setState({ origin });
+    if (origin) announce(origin);
     return result;
   }
 
@@ -56,6 +57,6 @@ export async function openRecords(device, name, { getSession, findSite }) {
     sendOrder: (id) => change("user", (tx) => queueOrderSend(tx, id)),
   };
 
-  const outbox = createOutbox({ tables, inTransaction, change, counts, context });
+  const outbox = createOutbox({ tables, inTransaction, change, announce, counts, records });
   return { records, drafts: createDrafts(tables), outbox };
 }

@@ -1,25 +1,29 @@
 import { sendableFiles, takeBatch } from "./batches.js";
-import { discard, dismiss, preferMine, sendAgain } from "./decisions.js";
+import { discard, sendAgain, setNoticeOpen } from "./decisions.js";
 import { applyPage } from "./pull.js";
 import { applyRestoreChecks, beginRestore, nextRestoreChecks } from "./restore.js";
 import { applyResults, applySendResult } from "./results.js";
-import { hideLeftJobs } from "./serverVersions.js";
-import { listProblems, listWaiting } from "./syncItems.js";
+import { listProblems, listWaiting, versionToUse } from "./syncItems.js";
 
 /** The queue as the sync engine and the Sync tab use it. Each method is one transaction. */
-export function createOutbox({ tables, inTransaction, change, counts, context }) {
-  const decide = (work) =>
-    change("user", async (tx) => {
-      await work(tx);
-      await hideLeftJobs(tx);
-    });
+export function createOutbox({ tables, inTransaction, change, announce, counts, records }) {
+  const dismiss = (id) => change("user", (tx) => setNoticeOpen(tx, id, false));
 
-  function applyReply(reply) {
-    const isIdle = [reply.results, reply.changes, reply.leftJobIds].every((list) => list.length === 0);
-    return change(isIdle ? null : "server", async (tx) => {
+  /** Writes the user's version of a conflict. A `write` that gives null was called off, and the conflict stays. */
+  async function preferMine({ id, entity, record, wasToBeSent }, write = records.write) {
+    const fields = versionToUse(entity, record, await records.get(entity, record.id));
+    if (!(await write([{ entity, id: record.id, fields, remove: record.deleted }]))) return;
+    if (wasToBeSent) await records.sendOrder(record.id);
+    await dismiss(id);
+  }
+
+  async function applyReply(reply) {
+    const hiddenCount = await change(null, async (tx) => {
       await applyResults(tx, reply.results);
-      await applyPage(tx, reply);
+      return applyPage(tx, reply);
     });
+    // An idle sync makes no screen read its data again.
+    if (hiddenCount + reply.results.length + reply.changes.length > 0) announce("server");
   }
 
   return {
@@ -36,15 +40,16 @@ export function createOutbox({ tables, inTransaction, change, counts, context })
     beginRestore: (epoch) => inTransaction((tx) => beginRestore(tx, epoch)),
     nextRestoreChecks: (count) => nextRestoreChecks(tables, count),
     applyRestoreChecks: (checks, reply) =>
-      change("server", (tx) => applyRestoreChecks(tx, checks, reply, context().session.user.id)),
+      change("server", (tx) => applyRestoreChecks(tx, checks, reply, records.userId)),
 
     items: {
       waiting: (limit = 20) => inTransaction((tx) => listWaiting(tx, limit)),
       problems: () => inTransaction(listProblems),
-      dismiss: (id) => decide((tx) => dismiss(tx, id)),
-      preferMine: (id, options) => decide((tx) => preferMine(tx, id, context(), options)),
-      sendAgain: (ids) => decide((tx) => sendAgain(tx, ids)),
-      discard: (id) => decide((tx) => discard(tx, id)),
+      dismiss,
+      reopen: (id) => change("user", (tx) => setNoticeOpen(tx, id, true)),
+      preferMine,
+      sendAgain: (ids) => change("user", (tx) => sendAgain(tx, ids)),
+      discard: (id) => change("user", (tx) => discard(tx, id)),
     },
   };
 }

@@ -3,7 +3,7 @@ import { refreshJobStatus } from "./jobStatus.js";
 import { acceptVersions, hideLeftJobs } from "./serverVersions.js";
 import { LIST } from "./tables.js";
 
-/** Saves a page of the server's changes together with its cursor. */
+/** Saves a page of the server's changes together with its cursor. Gives the number of jobs it hid. */
 export async function applyPage(tx, { changes, leftJobIds, epoch, cursor, more }) {
   const pulledJobIds = changes.flatMap(({ entity, record }) => (entity === "job" ? record.id : []));
   await tx.remove("left_jobs", pulledJobIds);
@@ -17,7 +17,7 @@ export async function applyPage(tx, { changes, leftJobIds, epoch, cursor, more }
     await refreshJobStatus(tx, await tx.values(`SELECT DISTINCT job_id FROM ops WHERE job_id IN ${LIST}`, [jobIds]));
   }
   await tx.run("UPDATE sync_state SET epoch = ?, cursor = ?", [epoch, cursor]);
-  if (more) return;
-  await hideLeftJobs(tx);
+  if (more) return 0;
   await tx.run("UPDATE sync_state SET last_sync_at = ?", [new Date().toISOString()]);
+  return hideLeftJobs(tx);
 }

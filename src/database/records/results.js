@@ -2,7 +2,7 @@ import { isSameContent } from "@voltdocket/domain/records";
 import { refreshJobStatus } from "./jobStatus.js";
 import { addOp, dropOpsOf, latestEdit, opsOf } from "./queue.js";
 import { acceptVersions, revertToServer, unknownRecord } from "./serverVersions.js";
-import { LIST } from "./tables.js";
+import { versionToUse } from "./syncItems.js";
 
 function addNotice(tx, kind, { id, entity, recordId, jobId }, record, details) {
   return tx.put("notices", [{ id, kind, entity, recordId, jobId, record, details, isOpen: true }]);
@@ -36,7 +36,7 @@ async function settleConflict(tx, op, theirs, changedBy) {
   const wasToBeSent = ops.some((each) => each.op === "send");
   await dropOpsOf(tx, op.recordId);
   await acceptUnlessOlder(tx, [{ entity: op.entity, record: theirs }]);
-  if (wasToBeSent || !isSameContent(op.entity, mine, theirs)) {
+  if (wasToBeSent || !isSameContent(op.entity, versionToUse(op.entity, mine, theirs), theirs)) {
     await addNotice(tx, "conflict", op, mine, { changedBy, wasToBeSent });
   }
 }

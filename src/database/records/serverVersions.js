@@ -103,4 +103,5 @@ export async function hideLeftJobs(tx) {
     const versions = lists.flatMap(([entity, records]) => records.map((record) => ({ entity, record })));
     await hide(tx, versions);
   }
+  return jobs.length;
 }

@@ -5,7 +5,7 @@ import { isLive } from "@voltdocket/domain/records";
 const ARTICLE_FIELDS = ["materialId", "text", "unit"];
 
 /** The user's version of a record in conflict. A price that the office has given the same article is kept. */
-export function versionToUse({ entity, record }, theirs) {
+export function versionToUse(entity, record, theirs) {
   const isSameArticle = entity === "materialLine" && ARTICLE_FIELDS.every((name) => record[name] === theirs?.[name]);
   if (!isSameArticle || !isLive(record) || theirs.price === null) return record;
   return { ...record, price: theirs.price, priceBasis: theirs.priceBasis, priceKind: theirs.priceKind };

@@ -6,6 +6,8 @@ import { createExchange } from "./exchange.js";
 import { startTriggers } from "./triggers.js";
 import { uploadNextFile } from "./uploadNextFile.js";
 
+const askToNotify = async (device) => device.notifications.askPermission();
+
 async function notifyOfProblems({ device, account }, count) {
   const { t } = createWording(account.getState().language, device.languageTags());
   await device.notifications.notify({ title: t("sync.toCheck", { count }), body: t("sync.notification") });
@@ -75,6 +77,7 @@ export function createSync({ api, device, account, records, outbox, master, mast
     stop,
     start() {
       stopTriggers ??= startTriggers({ run, store, records, masterDownload, connectivity: device.connectivity });
+      askToNotify(device).catch(log.warn);
     },
     close() {
       stop();

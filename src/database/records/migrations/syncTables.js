@@ -34,7 +34,7 @@ CREATE TABLE server_copies (
 );
 CREATE INDEX server_copies_by_job ON server_copies (job_id);
 
--- What the user entered and the server did not take. A late entry is kept once read, in case of a restore.
+-- What the user entered and the server did not take. Closed ones stay, for Undo and for a restore.
 CREATE TABLE notices (
   id TEXT PRIMARY KEY NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('conflict', 'late', 'notSent')),

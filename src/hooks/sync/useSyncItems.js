@@ -1,0 +1,5 @@
+import { useLocalQuery } from "../useLocalQuery";
+
+export const useWaitingItems = () => useLocalQuery(["sync", "waiting"], ({ sync }) => sync.items.waiting());
+
+export const useProblemItems = () => useLocalQuery(["sync", "problems"], ({ sync }) => sync.items.problems());
