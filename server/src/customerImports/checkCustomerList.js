@@ -2,7 +2,7 @@ import { createFindings } from "../catalogueFiles/findings.js";
 import { planChanges } from "./planChanges.js";
 import { readCustomerList } from "./readCustomerList.js";
 
-const SAMPLES_PER_CHANGE = 10;
+const SAMPLES_PER_CHANGE = 5;
 const MAX_UNREADABLE_SHOWN = 1000;
 
 /** Compares a list with the `stored` customers and sites. Gives the `report` for the clerk and the `changes` to save. */
