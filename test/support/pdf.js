@@ -4,7 +4,7 @@ const run = (program, options, pdf) => execFileSync(program, options, { input: p
 
 /** The text of each page, with all white space as single spaces. Needs poppler-utils. */
 export const pageTexts = (pdf) =>
-  run("pdftotext", ["-layout", "-", "-"], pdf)
+  run("pdftotext", ["-raw", "-", "-"], pdf)
     .split("\f")
     .slice(0, -1)
     .map((text) => text.replace(/\s+/g, " ").trim());

@@ -3,10 +3,10 @@ import { describeReport } from "./describeReport.js";
 import { STYLE_SHEET } from "./pageStyle.js";
 import { paginate } from "./paginate.js";
 import { penWidth } from "./signature.js";
+import { withoutEmptyRuns } from "./textLines.js";
 
-// A run of empty lines could fill a page with nothing.
-const textOf = (value) => escapeHtml(value).replace(/\n\s*\n/g, "\n\n");
-const markupOf = (value) => (Array.isArray(value) ? value.map(markupOf).join("") : (value.markup ?? textOf(value)));
+const markupOf = (value) =>
+  Array.isArray(value) ? value.map(markupOf).join("") : (value.markup ?? withoutEmptyRuns(escapeHtml(value)));
 
 /** A template that escapes every value put into it, other than the result of another such template. */
 const safe = (parts, ...values) => ({

@@ -1,4 +1,4 @@
-import { sumLines } from "@voltdocket/domain/material";
+import { sumAmounts } from "@voltdocket/domain/materialAmounts";
 import { measuredQuantity } from "@voltdocket/domain/measurements";
 import { assessReading, READING_KINDS, verdictOf } from "@voltdocket/domain/readings";
 import { minutesBetween, netMinutes, TIME_TYPES, totalMinutes } from "@voltdocket/domain/times";
@@ -59,7 +59,7 @@ function timeTables({ heading, snapshot }, wording) {
 const materialTable = (lines, { t, format }) => ({
   title: t("jobs.sections.materialLine"),
   columns: [detail(t("report.articleNo"), 96), subject(t("report.description")), amount(t("report.quantity"))],
-  rows: sumLines(lines).map((line) => ({
+  rows: sumAmounts(lines).map((line) => ({
     cells: [line.articleNo, line.text, format.quantity(line.quantity, line.unit)],
   })),
 });

@@ -5,7 +5,7 @@ const SMALLEST_SIGNATURE = 24;
 // A small scribble is not blown up to fill its box.
 const SMALLEST_BOX = { width: 240, height: 80 };
 // Some minutes of writing, and within the length that a report's schema allows a path.
-const MAX_POINTS = 6000;
+const MAX_POINTS = 5000;
 
 function extentOf(points, axis) {
   const values = points.map((point) => point[axis]);

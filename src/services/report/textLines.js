@@ -27,8 +27,13 @@ function linesOfParagraph(paragraph, lineWidth) {
   return lines;
 }
 
+/** Many empty lines print as one, since they could fill a page with nothing. */
+export const withoutEmptyRuns = (text) => text.replace(/\n\s*\n/g, "\n\n");
+
 /** The most lines that `text` takes when wrapped to `width`, both it and `fontSize` in pixels. */
 export function countLines(text, { width, fontSize, isBold = false }) {
   const lineWidth = width / fontSize / (isBold ? BOLD_FACTOR : 1);
-  return text.split(/\r\n?|\n/).reduce((sum, paragraph) => sum + linesOfParagraph(paragraph, lineWidth), 0);
+  return withoutEmptyRuns(text)
+    .split(/\r\n?|\n/)
+    .reduce((sum, paragraph) => sum + linesOfParagraph(paragraph, lineWidth), 0);
 }
