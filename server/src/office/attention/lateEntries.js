@@ -2,6 +2,7 @@ import { whyUnmovable } from "@voltdocket/domain/office";
 import { Problem } from "@voltdocket/domain/problem";
 import { findOverlap } from "@voltdocket/domain/times";
 import { changeJobData, findRecords } from "../../sync/jobData.js";
+import { findNeighbours } from "../../sync/overlaps.js";
 import { findUnlockedJob, protectSignature } from "../jobs/plan.js";
 
 const LATE_ENTRIES = `
@@ -22,14 +23,11 @@ export async function findLateEntries(db, companyId, jobIds) {
   return entries;
 }
 
-async function refuseOverlap(tx, entry) {
-  const others = await tx.all(
-    `SELECT entry.*, jobs.number FROM time_entries AS entry JOIN jobs ON jobs.id = entry.job_id
-     WHERE entry.user_id = $1 AND (entry."end" > $2 OR entry."end" IS NULL) AND entry.start < $3`,
-    [entry.userId, entry.start, entry.end],
-  );
-  const other = findOverlap(entry, others);
-  if (other) throw new Problem("lateTimeOverlaps", { number: other.number });
+async function refuseOverlap(tx, companyId, entry) {
+  const other = findOverlap(entry, await findNeighbours(tx, entry.userId, [entry]));
+  if (!other) return;
+  const [{ number }] = await findRecords(tx, companyId, "job", [other.jobId]);
+  throw new Problem("lateTimeOverlaps", { number });
 }
 
 /** The record keeps its id and author, so it exists once, and the phone that made it sees where it went. */
@@ -45,7 +43,7 @@ export function moveLateEntry(db, companyId, id, { jobId, voidSignature }) {
 
     const job = await findUnlockedJob(tx, companyId, jobId);
     const record = { ...late.payload, id: late.recordId, userId: late.userId, jobId };
-    if (late.entity === "timeEntry") await refuseOverlap(tx, record);
+    if (late.entity === "timeEntry") await refuseOverlap(tx, companyId, record);
     await changes.save(late.entity, [record]);
     if (!voidSignature) await protectSignature(tx, companyId, job);
     await tx.run("UPDATE late_entries SET resolved_at = now(), moved_to_job_number = $2 WHERE id = $1", [

@@ -1,4 +1,4 @@
-import { pricedMaterial } from "@voltdocket/domain/invoicing";
+import { materialTotals, pricedMaterial } from "@voltdocket/domain/invoicing";
 import { isLocked } from "@voltdocket/domain/jobs";
 import { router } from "expo-router";
 import Pill from "@/components/ui/Pill";

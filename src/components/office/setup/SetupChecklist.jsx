@@ -12,9 +12,10 @@ import { useChecklist } from "@/hooks/office/useChecklist";
 // Each step is done in the office section of the same name.
 const STEPS = ["company", "customers", "catalogue", "team", "licence", "release"];
 
-export default function SetupChecklist() {
+export default function SetupChecklist({ whenDone = null }) {
   const { t } = useWording();
-  const { done, hide } = useChecklist();
+  const { done, isFinished, hide } = useChecklist();
+  if (isFinished) return whenDone;
   if (!done) return null;
   const count = STEPS.filter((step) => done[step]).length;
 
