@@ -1,1 +1,46 @@
-export default {};
+export default {
+  title: "Bestellung",
+  mine: "Meine Bestellungen",
+  new: "Neue Bestellung",
+  empty: { title: "Noch nichts bestellt", message: "Fehlt Material? Sagen Sie es dem Büro mit „Neue Bestellung“." },
+  neededBy: "Benötigt bis",
+  neededOn: "Benötigt bis %{date}",
+  delivery: { label: "Liefern an", typeIn: "Andere Adresse" },
+  lines: {
+    title: "Was brauchen Sie?",
+    summary: {
+      zero: "%{first}",
+      one: "%{first} und 1 weiterer Artikel",
+      other: "%{first} und %{count} weitere Artikel",
+    },
+    ordered: "%{amount} in dieser Bestellung",
+    addUsed: "Verbrauch übernehmen",
+    usedAdded: "Material des Auftrags übernommen",
+    remove: "Entfernen",
+    removed: "Artikel entfernt",
+  },
+  draft: { save: "Entwurf speichern", saved: "Entwurf gespeichert. Noch nicht bestellt.", deleted: "Entwurf gelöscht" },
+  send: {
+    label: "Bestellung senden",
+    title: "Bestellung senden?",
+    question: {
+      one: "1 Artikel für %{date}. Danach lässt sich die Bestellung nicht mehr ändern.",
+      other: "%{count} Artikel für %{date}. Danach lässt sich die Bestellung nicht mehr ändern.",
+    },
+    confirm: "Ans Büro senden",
+    onItsWay: "Die Bestellung ist auf dem Weg ins Büro.",
+  },
+  stages: {
+    draft: "Entwurf",
+    queued: "Wartet aufs Senden",
+    refused: "Nicht gesendet",
+    sent: "Gesendet",
+    confirmed: "Bestätigt",
+  },
+  notes: {
+    queued: "Auf diesem Gerät gespeichert. Sie geht von selbst ans Büro, sobald Sie Empfang haben.",
+    refused: "Das Büro hat diese Bestellung nicht erhalten. Den Grund sehen Sie unter „Abgleich“.",
+    sent: "Das Büro hat sie erhalten, aber noch nicht bestätigt.",
+    confirmed: "Vom Büro bestätigt am %{time}.",
+  },
+};

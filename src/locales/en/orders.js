@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: "Order",
+  mine: "My orders",
+  new: "New order",
+  empty: { title: "No orders yet", message: "Short of material? Tell the office with “New order”." },
+  neededBy: "Needed by",
+  neededOn: "Needed by %{date}",
+  delivery: { label: "Deliver to", typeIn: "Another address" },
+  lines: {
+    title: "What do you need?",
+    summary: { zero: "%{first}", one: "%{first} and 1 more", other: "%{first} and %{count} more" },
+    ordered: "%{amount} on this order",
+    addUsed: "Add what this job used",
+    usedAdded: "The job’s material was added",
+    remove: "Remove",
+    removed: "Article removed",
+  },
+  draft: { save: "Save as draft", saved: "Draft saved. It is not ordered yet.", deleted: "Draft deleted" },
+  send: {
+    label: "Send order",
+    title: "Send this order?",
+    question: {
+      one: "1 article for %{date}. You cannot change the order afterwards.",
+      other: "%{count} articles for %{date}. You cannot change the order afterwards.",
+    },
+    confirm: "Send to the office",
+    onItsWay: "The order is on its way to the office.",
+  },
+  stages: { draft: "Draft", queued: "Waiting to send", refused: "Not sent", sent: "Sent", confirmed: "Confirmed" },
+  notes: {
+    queued: "Saved on this phone. It goes to the office by itself once you have reception.",
+    refused: "The office did not get this order. The Sync tab says why.",
+    sent: "The office has it, and has not confirmed it yet.",
+    confirmed: "The office confirmed it on %{time}.",
+  },
+};

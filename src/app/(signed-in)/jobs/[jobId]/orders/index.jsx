@@ -1,0 +1,6 @@
+import WithJob from "@/components/jobs/WithJob";
+import OrderList from "@/components/orders/OrderList";
+
+export default function JobOrdersRoute() {
+  return <WithJob screen={OrderList} />;
+}

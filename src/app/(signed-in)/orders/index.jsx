@@ -1,0 +1,5 @@
+import OrderList from "@/components/orders/OrderList";
+
+export default function MyOrdersRoute() {
+  return <OrderList />;
+}
