@@ -23,13 +23,13 @@ const reportAlive = (db, runnerId) =>
  * The queue itself would leave a killed server's tasks locked for four hours.
  * Just after PostgreSQL starts, nobody has been able to report, so nobody counts as dead.
  */
-export const freeTasksOfDeadServers = (db) =>
+export const freeTasksOfDeadServers = (db, silentFor = PRESUMED_DEAD_AFTER) =>
   db.run(
     `WITH dead AS (
        DELETE FROM task_runners WHERE greatest(seen_at, pg_postmaster_start_time()) < now() - $1::interval RETURNING id
      )
      SELECT graphile_worker.force_unlock_workers(array_agg(id)) FROM dead HAVING count(*) > 0`,
-    [PRESUMED_DEAD_AFTER],
+    [silentFor],
   );
 
 /** Runs queued tasks until `stop()`. A runner that gave up while the database was away is started again. */

@@ -3,7 +3,7 @@ async function routes(app) {
     "/health",
     {
       config: { public: true },
-      logLevel: "warn",
+      logLevel: "silent",
       schema: { summary: "Answers 200 while the server reaches its database, and 503 otherwise", tags: ["Server"] },
     },
     async () => {

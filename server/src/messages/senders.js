@@ -1,10 +1,18 @@
 import nodemailer from "nodemailer";
 
 const TIMEOUT_MS = 20_000;
+const THIS_MACHINE = ["localhost", "127.0.0.1", "[::1]"];
 
 function createMailSender({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport(
-    { url: smtpUrl, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
+    {
+      url: smtpUrl,
+      // A code opens an account, so it never crosses a network in the clear.
+      requireTLS: !THIS_MACHINE.includes(new URL(smtpUrl).hostname),
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
     { from: mailFrom },
   );
   return { send: ({ to, subject, text }) => transport.sendMail({ to, subject, text }) };
