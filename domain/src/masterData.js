@@ -43,7 +43,7 @@ export const articleSchema = z.object({
   unit,
   price: optional(price),
   priceBasis: z.int32().positive().default(1),
-  priceKind: z.enum(PRICE_KINDS).default("list"),
+  priceKind: optional(z.enum(PRICE_KINDS)),
   ean: optional(text(MAX_ARTICLE_NO_LENGTH)),
   manufacturerNo: optional(text(MAX_ARTICLE_NO_LENGTH)),
   keywords: optional(text(MAX_ARTICLE_TEXT_LENGTH)),

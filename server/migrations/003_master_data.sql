@@ -124,8 +124,7 @@ CREATE TABLE articles (
   search_text text GENERATED ALWAYS AS (fold_text(
     article_no COLLATE "default" || ' ' || text || coalesce(' ' || ean, '') || coalesce(' ' || manufacturer_no, '')
   )) STORED,
-  -- Deferrable, so that an import can give one article the number that another gives up.
-  CONSTRAINT articles_number UNIQUE (supplier_id, article_no) DEFERRABLE
+  CONSTRAINT articles_number UNIQUE (supplier_id, article_no)
 );
 CREATE INDEX articles_in_page_order ON articles (company_id, version, band, id);
 CREATE INDEX articles_by_text ON articles USING gin (search_text gin_trgm_ops);

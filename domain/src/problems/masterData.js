@@ -27,6 +27,10 @@ export default {
     en: "This supplier has no article with this number.",
     de: "Dieser Lieferant hat keinen Artikel mit dieser Nummer.",
   },
+  pricesJump: {
+    en: "Prices that would be over %{factor} times higher or lower than before: %{count}, such as article %{articleNo}. Check the quantity that the prices are for, and their decimal mark.",
+    de: "Preise, die über %{factor}-mal höher oder niedriger wären als bisher: %{count}, zum Beispiel Artikel %{articleNo}. Bitte Preiseinheit und Dezimalzeichen prüfen.",
+  },
   importFilesMissing: {
     en: "A file has not arrived in full. Please choose the files again.",
     de: "Eine Datei ist nicht vollständig angekommen. Bitte die Dateien noch einmal wählen.",

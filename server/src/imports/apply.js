@@ -56,7 +56,6 @@ async function applyChanges(tx, row, version, { signal, onProgress }) {
   const isLarge = total > BATCH_ROWS;
   // The text index takes in many rows at once much faster than a few at a time.
   if (isLarge) await tx.run("SET LOCAL gin_pending_list_limit = '64MB'");
-  await tx.run("SET CONSTRAINTS articles_number DEFERRED");
 
   let activeDifference = 0;
   for (let done = 0; done < total; done += BATCH_ROWS) {

@@ -6,7 +6,7 @@ import { countChangedGroups } from "../groups.js";
 import { READING } from "../steps.js";
 import { deleteFindings } from "../store.js";
 import { recordChanges } from "./changes.js";
-import { countChanges, recordUnreadableRows, sampleChanges } from "./findings.js";
+import { countChanges, recordUnreadableRows, sampleChanges, warnOfPriceJumps } from "./findings.js";
 import { planRenumbering } from "./renumbering.js";
 import { stageDelivery } from "./staging.js";
 
@@ -44,7 +44,7 @@ export async function checkImport(db, row, { signal, onProgress }) {
     await finishStep(tx, READING, row, {
       state: "checked",
       supplierRevision: revision,
-      summary,
+      summary: { ...summary, warnings: [...(await warnOfPriceJumps(tx, id)), ...summary.warnings] },
       remember,
       groups: JSON.stringify(groups),
       counts: { ...counts, unreadable, groups: await countChangedGroups(tx, supplierId, groups) },

@@ -2,6 +2,7 @@ import { CHANGES } from "./changes.js";
 import { STORED_ARTICLES } from "./renumbering.js";
 
 const SAMPLES_OF_EACH_CHANGE = 10;
+const SUSPICIOUS_FACTOR = 5;
 
 /** Keeps the rows that could not be read, and the prices for articles that the supplier does not have. */
 export function recordUnreadableRows(tx, { id, supplierId }) {
@@ -50,4 +51,16 @@ export function sampleChanges(tx, id, counts) {
      FROM import_changes WHERE import_id = $1 AND position = ANY($2) ORDER BY position`,
     [id, positions],
   );
+}
+
+/** A wrong price basis, scale or decimal mark shows as prices that jump tenfold. Gives a list of at most one warning. */
+export async function warnOfPriceJumps(tx, id) {
+  const { count, articleNo } = await tx.get(
+    `SELECT count(*), min(proposed.article_no) AS article_no
+     FROM import_changes proposed JOIN articles stored ON stored.id = article_id
+     WHERE import_id = $1 AND change = 'changed' AND proposed.unit = stored.unit
+       AND proposed.price * stored.price_basis / nullif(stored.price * proposed.price_basis, 0) NOT BETWEEN 1.0 / $2 AND $2`,
+    [id, SUSPICIOUS_FACTOR],
+  );
+  return count > 0 ? [{ code: "pricesJump", params: { count, articleNo, factor: SUSPICIOUS_FACTOR } }] : [];
 }

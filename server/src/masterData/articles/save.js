@@ -8,7 +8,7 @@ import { findArticle } from "./search.js";
 function draftArticle(db, companyId, article, write) {
   return formTransaction(db, async (tx) => {
     const { version } = await beginDrafting(tx, companyId, article.supplierId);
-    const priceKind = article.price === null ? null : article.priceKind;
+    const priceKind = article.price === null ? null : (article.priceKind ?? "list");
     const row = { ...article, priceKind, companyId, version, band: lengthBand(article.text) };
     const values = Object.values(row);
     const columns = Object.keys(row).map(toColumnName);
