@@ -19,6 +19,7 @@ export default function AndroidDatePicker({ mode, value, doneLabel, cancelLabel,
   useEffect(() => {
     open();
     return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   }, [mode]);
 
   return null;

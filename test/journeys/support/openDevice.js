@@ -16,7 +16,7 @@ export function contextOptions({
 }
 
 /** Starts the app in a browser context, set to the server at `serverUrl`. `now` sets the clock. */
-export async function openDevice(context, { previewUrl, serverUrl, user, now }) {
+export async function openDevice(context, { previewUrl, serverUrl, user, now, initScripts = [] }) {
   const page = await context.newPage();
   const device = new Device(page, previewUrl);
 
@@ -31,6 +31,7 @@ export async function openDevice(context, { previewUrl, serverUrl, user, now }) 
     localStorage.setItem("serverAddress", address);
     window.addEventListener("message", ({ data }) => data?.notification && window.noteNotification(data.notification));
   }, serverUrl);
+  for (const script of initScripts) await page.addInitScript(script);
   // Saving a file must not reload a running preview in the middle of a journey.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
 

@@ -8,12 +8,13 @@ export { expect };
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => {
       const server = await startTestServer({ plugins: previewPlugins });
       await provide(server);
       await server.stop();
     },
-    { scope: "worker" },
+    { scope: "worker", timeout: 120_000 },
   ],
 
   licence: ["licensed", { option: true }],
