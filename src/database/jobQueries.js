@@ -40,9 +40,5 @@ export function findJobs(records, { statuses, search, limit }) {
   const conditions = patterns.map(() => `${SEARCHED} GLOB ?`);
   if (statuses) conditions.push(`status IN (${statuses.map(() => "?")})`);
   const where = conditions.length > 0 ? `WHERE ${conditions.join(" AND ")}` : "";
-  return records.select("job", `${where} ORDER BY planned_date DESC, created_at DESC LIMIT ?`, [
-    ...patterns,
-    ...(statuses ?? []),
-    limit,
-  ]);
+  return records.select("job", `${where} ORDER BY created_at DESC LIMIT ?`, [...patterns, ...(statuses ?? []), limit]);
 }

@@ -17,7 +17,7 @@ export const sectionRoute = (entity, jobId) => `/jobs/${jobId}/${JOB_SECTIONS[en
 /** The screen on which a record is changed, or with no id added. */
 export function formRoute(entity, { id = NEW, jobId }) {
   if (entity === "job") return id === NEW ? "/jobs/new" : `/jobs/${id}/edit`;
-  if (entity === "materialOrder") return `/orders/${id}`;
+  if (entity === "materialOrder") return id === NEW && jobId ? `/orders/new?jobId=${jobId}` : `/orders/${id}`;
   if (entity === "workReport") return sectionRoute(entity, jobId);
   return entity in JOB_SECTIONS ? `${sectionRoute(entity, jobId)}/${id}` : null;
 }

@@ -6,6 +6,7 @@ import Screen from "@/components/ui/Screen";
 import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import { OFFICE_SECTIONS } from "./sections";
+import SetupChecklist from "./setup/SetupChecklist";
 
 export default function OfficeHome() {
   const { t } = useWording();
@@ -13,18 +14,18 @@ export default function OfficeHome() {
   return (
     <Screen level="tab" title={t(isPane ? "common.officeStart" : "common.tabs.office")}>
       {!isPane && <LicenceBanner />}
-      {!isPane && (
-        <RowCard>
-          {OFFICE_SECTIONS.map(([section, icon]) => (
-            <Row
-              key={section}
-              icon={icon}
-              title={t(`common.officeSections.${section}`)}
-              onPress={() => router.navigate(`/office/${section}`)}
-            />
-          ))}
-        </RowCard>
-      )}
+      <SetupChecklist />
+      <RowCard>
+        {OFFICE_SECTIONS.map(([section, icon]) => (
+          <Row
+            key={section}
+            icon={icon}
+            title={t(`common.officeSections.${section}`)}
+            detail={t(`common.officePurposes.${section}`)}
+            onPress={() => router.navigate(`/office/${section}`)}
+          />
+        ))}
+      </RowCard>
     </Screen>
   );
 }

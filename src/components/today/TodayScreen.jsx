@@ -2,6 +2,7 @@ import { asIfStopped } from "@voltdocket/domain/timers";
 import { totalMinutes } from "@voltdocket/domain/times";
 import { router } from "expo-router";
 import JobCard from "@/components/jobs/JobCard";
+import SyncStatus from "@/components/sync/SyncStatus";
 import TimeTotals from "@/components/times/TimeTotals";
 import ButtonRow from "@/components/ui/ButtonRow";
 import Card from "@/components/ui/Card";
@@ -62,6 +63,7 @@ export default function TodayScreen() {
                   <TimeTotals totals={totals} />
                 </Card>
               )}
+              <SyncStatus />
               {day.jobs.length > 0 && <Heading>{t("today.yourJobs")}</Heading>}
             </>
           )

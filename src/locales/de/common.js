@@ -53,6 +53,18 @@ export default {
     company: "Firma",
     licence: "Lizenz",
   },
+  officePurposes: {
+    jobs: "Arbeit planen, zuweisen und verfolgen",
+    attention: "Fehlende Preise, unbekannte Kunden, späte Einträge",
+    customers: "Kunden, ihre Baustellen und Stromkreise",
+    catalogue: "Artikel Ihrer Großhändler einlesen",
+    release: "Änderungen an die Geräte senden",
+    orders: "Material, das Monteure anfordern",
+    export: "Fertige Aufträge zur Abrechnung geben",
+    team: "Personen einladen, verlorene Geräte abmelden",
+    company: "Ihre Anschrift und Tätigkeiten",
+    licence: "Testphase und Lizenz",
+  },
   officeStart: "Übersicht",
   licence: { unlicensed: "Beispieldaten – nicht lizenziert", trial: "Testphase bis %{date}" },
   crash: {

@@ -53,6 +53,18 @@ export default {
     company: "Company",
     licence: "Licence",
   },
+  officePurposes: {
+    jobs: "Plan, assign and follow the work",
+    attention: "Missing prices, unknown customers, late entries",
+    customers: "Customers, their sites and circuits",
+    catalogue: "Bring in your wholesalers' articles",
+    release: "Send your changes to the phones",
+    orders: "Material that technicians ask for",
+    export: "Hand signed jobs on for invoicing",
+    team: "Invite people, sign out a lost phone",
+    company: "Your address and activity types",
+    licence: "Trial and licence",
+  },
   officeStart: "Overview",
   licence: { unlicensed: "Sample data – unlicensed", trial: "Trial until %{date}" },
   crash: {
