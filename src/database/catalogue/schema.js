@@ -1,10 +1,6 @@
 const TERMS_ONLY = `content='', contentless_delete=1, detail=none, tokenize="ascii tokenchars './+^$='"`;
 
-/**
- * Numbers are in an FTS5 table too: it is written in sorted batches, where a B-tree over a million scattered
- * numbers would rewrite thousands of disk pages for each page of a download.
- */
-export const CATALOGUE_SCHEMA = `
+export const ARTICLE_TABLE = `
   CREATE TABLE articles (
     id INTEGER PRIMARY KEY,
     supplier_id INTEGER NOT NULL,
@@ -22,7 +18,14 @@ export const CATALOGUE_SCHEMA = `
     active INTEGER NOT NULL
   );
   CREATE INDEX articles_by_group ON articles (group_id) WHERE active;
+`;
 
+/**
+ * Numbers are in an FTS5 table too: it is written in sorted batches, where a B-tree over a million scattered
+ * numbers would rewrite thousands of disk pages for each page of a download.
+ */
+export const CATALOGUE_SCHEMA = `
+  ${ARTICLE_TABLE}
   CREATE VIRTUAL TABLE article_terms USING fts5(terms, ${TERMS_ONLY});
   CREATE VIRTUAL TABLE article_numbers USING fts5(numbers, ${TERMS_ONLY});
   CREATE VIRTUAL TABLE article_number_list USING fts5vocab(article_numbers, instance);

@@ -13,6 +13,9 @@ export const ABBREVIATIONS = `
 #w, #watt
 #m, #mtr, #meter, #metre
 #in, #inch, #zoll
+#ft, #foot, #feet
+#awg, #gauge, #ga
+#grad, #deg, #degree
 #st, #stk, #stck, #stück
 #pk, #pcs, #pack
 #te, #ple, #module
@@ -25,6 +28,20 @@ export const ABBREVIATIONS = `
 #cm
 #lm
 #k
+
+1p, 1 pol, 1 polig, 1 pole, einpolig, single pole, sp
+2p, 2 pol, 2 polig, 2 pole, zweipolig, double pole, two pole, dp
+3p, 3 pol, 3 polig, 3 pole, dreipolig, triple pole, three pole, tp
+4p, 4 pol, 4 polig, 4 pole, vierpolig, four pole
+1f, 1 fach, einfach
+2f, 2 fach, zweifach, doppel
+3f, 3 fach, dreifach
+4f, 4 fach, vierfach
+1g, 1 gang, one gang, single gang, single
+2g, 2 gang, two gang, double gang, double, dbl
+1 way, one way
+2 way, two way
+3 way, three way
 
 schwarz, sw, schw
 weiß, ws, wß
@@ -48,7 +65,7 @@ gelb, ge
 grün gelb, gelb grün, gn ge, ge gn
 anthrazit, anth, anthr
 silber, si
-aluminium, aluminum, alu
+aluminium, aluminum, alu, al
 edelstahl, eds, edst, va, niro
 verzinkt, verz, vz
 kupfer, cu
@@ -83,6 +100,7 @@ handfeuermelder, handmelder, druckknopfmelder, dkm, mcp
 vorschaltgerät, evg
 transformator, trafo
 netzteil, netzgerät
+akku, batterie
 trommel, tr
 ring, ri, rg
 
@@ -92,6 +110,8 @@ grey, gray, gry, gy
 brown, brn
 green, grn
 yellow, yel, ylw
+orange, org
+ivory, ivy
 green yellow, gn ye, g y
 galvanised, galvanized, galv
 stainless steel, stainless, ss
@@ -103,13 +123,8 @@ surge protector, surge protection, spd
 consumer unit, fuse board, cu
 distribution board, db
 twin earth, t e
-single pole, sp, 1p, 1 pole
-double pole, dp, 2p, 2 pole
-triple pole, tp, 3p, 3 pole
-single, 1g, 1 gang
-double, dbl, 2g, 2 gang
 socket, skt
-receptacle, recep, recpt, rcpt
+receptacle, outlet, recep, recpt, rcpt
 switch, sw
 switched, swd, sw
 fused connection unit, fused spur, fcu
@@ -117,6 +132,11 @@ junction box, j box, jb
 steel wire armoured, armoured, armored, swa
 low smoke, lszh, lsoh, lsf
 weatherproof, wp
+liquid tight, sealtight, lt
+rain tight, rt
+romex, nm b
+kcmil, mcm
+knockout, ko
 conduit, cond, cndt
 connector, conn
 coupling, cplg
@@ -131,9 +151,12 @@ power supply, psu
 motion detector, motion sensor, pir
 manual call point, call point, mcp
 emergency, emerg, em
+shielded, screened, shld
+lamp, bulb
 `;
 
 /** Texts often leave these out, so a query never insists on them. */
+export const SILENT_UNITS = "mm, in, awg, deg";
 export const FILLER_WORDS = "and, for, with, of, the, und, für, mit, der, die, das";
 
 /** What follows one of these is not the article itself, as in "key for call point". */

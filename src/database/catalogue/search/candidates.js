@@ -1,7 +1,7 @@
 import { readArticles } from "../articleRows.js";
 import { BAND_SIZE } from "../schema.js";
 import { endingsExpression, tierExpressions } from "./expression.js";
-import { byCloseness, judge } from "./rank.js";
+import { closestFirst, judge } from "./rank.js";
 
 export const PAGE_SIZE = 50;
 const SHARE_OF_FIRST_PAGE = 20;
@@ -52,5 +52,5 @@ export async function nextHits(db, query, rest) {
     if (source.isShare || articles.length < limit) sources.shift();
     else if (missing < PAGE_SIZE / 2) break;
   }
-  return { hits: hits.sort(byCloseness), rest: sources.length > 0 ? { sources, seenIds } : null };
+  return { hits: closestFirst(query, hits), rest: sources.length > 0 ? { sources, seenIds } : null };
 }

@@ -11,9 +11,9 @@ export const allOf = (parts, settings) => ({ parts, ...settings });
 
 const isDigit = (character) => character >= "0" && character <= "9";
 
-/** How often one number directly follows another, as in 921-413. */
-export const countSeams = (tokens) =>
-  tokens.filter((token, index) => token.kind === "number" && tokens[index - 1]?.kind === "number").length;
+/** Where one number directly follows another, which tells 12/2 from 122 and from 1-22. */
+export const seamsOf = (tokens) =>
+  joinKeys(tokens.filter((token, index) => token.kind === "number" && tokens[index + 1]?.kind === "number"));
 
 /**
  * These characters in a row. A size or a short number must be found whole, or 5x2 would be in 15x25; only while it
@@ -25,8 +25,7 @@ export function run(tokens, { isBeingTyped = false, ...settings } = {}) {
   const isLetters = tokens.every((token) => token.kind === "word");
   return {
     key,
-    lastKey: tokens[tokens.length - 1].key,
-    seams: countSeams(tokens),
+    seams: seamsOf(tokens),
     isTypeNumber,
     mayStartInside: isLetters ? key.length >= 3 : isTypeNumber,
     mayEndInside: isBeingTyped || (isDigit(key[key.length - 1]) ? isTypeNumber : key.length > 1),

@@ -16,7 +16,7 @@ function piecesOf(key) {
   return starts.map((start) => key.slice(start, start + PIECE_LENGTH));
 }
 
-function runExpression({ key, lastKey, mayStartInside, mayEndInside }, tier) {
+function runExpression({ key, mayStartInside, mayEndInside }, tier) {
   const isFinished = tier === TIER.finishedWords || !mayEndInside;
   const all = (...terms) => combine("AND", terms.filter(Boolean).map(quoted));
 
@@ -24,9 +24,7 @@ function runExpression({ key, lastKey, mayStartInside, mayEndInside }, tier) {
     const startsToken = !mayStartInside || (isFinished && /^\d/.test(key));
     return all(startsToken && startTerm(key), ...piecesOf(key), isFinished && endTerm(key));
   }
-  if (key.length < EDGE_LENGTH) {
-    return isFinished ? all(key !== lastKey && startTerm(key), wholeTerm(lastKey)) : all(startTerm(key));
-  }
+  if (key.length < EDGE_LENGTH) return quoted(isFinished ? wholeTerm(key) : startTerm(key));
   if (isFinished) return all(startTerm(key), endTerm(key));
   return mayStartInside ? combine("OR", [all(startTerm(key)), all(endTerm(key))]) : all(startTerm(key));
 }

@@ -1,4 +1,4 @@
-import { countSeams } from "./conditions.js";
+import { seamsOf } from "./conditions.js";
 import { startsAside } from "./wordings.js";
 
 // What makes a hit less close. For scale: ten more characters of text cost 0.2.
@@ -13,6 +13,7 @@ const COST = {
   otherSeams: 0.5,
   aside: 0.6,
   notShown: 0.8,
+  taken: 2,
 };
 const SHORTEST_UNSHOWN = 3;
 
@@ -49,7 +50,7 @@ function judgePlace(wanted, spelling, from) {
   let cost = edgeCost(wanted, covered, offsets[first] === from, offsets[last + 1] === to);
   if (cost === null) return null;
 
-  if (countSeams(covered) !== wanted.seams) {
+  if (seamsOf(covered) !== wanted.seams) {
     if (!wanted.isTypeNumber) return null;
     cost += COST.otherSeams;
   }
@@ -61,21 +62,26 @@ function judgePlace(wanted, spelling, from) {
 
 const cheaper = (best, other) => (other && (!best || other.cost < best.cost) ? other : best);
 
-function matchRun(wanted, spellings) {
+const overlaps = (place, other) =>
+  place.spelling.tokens === other.spelling.tokens && place.from < other.to && other.from < place.to;
+
+function matchRun(wanted, spellings, taken) {
   let best = null;
   for (const spelling of spellings) {
     if (!spelling.isShown && wanted.key.length < SHORTEST_UNSHOWN) break;
     for (let at = spelling.run.indexOf(wanted.key); at >= 0; at = spelling.run.indexOf(wanted.key, at + 1)) {
-      best = cheaper(best, judgePlace(wanted, spelling, at));
+      const found = judgePlace(wanted, spelling, at);
+      if (found && taken.some((other) => overlaps(found.places[0], other))) found.cost += COST.taken;
+      best = cheaper(best, found);
     }
   }
   return best;
 }
 
-function matchAll(parts, spellings) {
+function matchAll(parts, spellings, taken) {
   const whole = { cost: 0, places: [] };
   for (const part of parts) {
-    const found = match(part, spellings);
+    const found = match(part, spellings, [...taken, ...whole.places]);
     if (!found) return null;
     whole.cost += found.cost;
     whole.places.push(...found.places);
@@ -83,16 +89,16 @@ function matchAll(parts, spellings) {
   return whole;
 }
 
-const matchAny = (options, spellings) =>
-  options.reduce((best, option) => cheaper(best, match(option, spellings)), null);
-
-/** The closest way in which an article's spellings meet a condition, as `{ cost, places }`, or null. */
-export function match(condition, spellings) {
+/**
+ * The closest way in which an article's spellings meet a condition, as `{ cost, places }`, or null.
+ * It avoids the places that earlier words have `taken`: in "akku 12v 12", the second 12 asks for another one.
+ */
+export function match(condition, spellings, taken = []) {
   const { parts, options, cost = 0 } = condition;
-  let found;
-  if (parts) found = matchAll(parts, spellings);
-  else if (options) found = matchAny(options, spellings);
-  else found = matchRun(condition, spellings);
+  let found = null;
+  if (parts) found = matchAll(parts, spellings, taken);
+  else if (options) for (const option of options) found = cheaper(found, match(option, spellings, taken));
+  else found = matchRun(condition, spellings, taken);
   if (found) found.cost += cost;
   return found;
 }

@@ -19,6 +19,7 @@ const exactness = (article, typed, key) =>
   [
     article.articleNo.toLowerCase() === typed.trim().toLowerCase(),
     numberKey(article.articleNo) === key,
+    withoutZeros(numberKey(article.articleNo)) === withoutZeros(key),
     key.length >= SHORTEST_NUMBER_PART && numberKey(article.manufacturerNo ?? "") !== key,
     key.length >= SHORTEST_NUMBER_PART,
   ].indexOf(true);
@@ -50,6 +51,6 @@ export function numberStartSource(typed) {
     selectIds: starts.map(startingWith).join(" UNION ALL "),
     wanted: key,
     // A few digits are more often a size than the start of a number.
-    costOf: (article) => (key.length > 4 ? 1 : 2.2) + (numberKey(article.articleNo).startsWith(key) ? 0 : 0.5),
+    costOf: (article) => (key.length > 4 ? 1 : 2.2) + (numberKey(article.articleNo).includes(key) ? 0 : 0.5),
   };
 }

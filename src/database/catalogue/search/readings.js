@@ -1,17 +1,26 @@
 import { joinKeys } from "../text/tokens.js";
 import { allOf, anyOf, run, TIER, wordToken } from "./conditions.js";
-import { completedForms, isUnit, unitForms, wordForms } from "./wordings.js";
+import { completedForms, isSilentUnit, isUnit, unitForms, wordForms } from "./wordings.js";
 
-const COST = { otherUnit: 0.05, otherForm: 0.25, inflected: 0.3, taken: 0.6, apart: 1, halfForm: 1.2, turned: 1.5 };
+const COST = {
+  otherUnit: 0.05,
+  otherForm: 0.25,
+  noUnit: 0.3,
+  inflected: 0.3,
+  taken: 0.6,
+  apart: 1,
+  halfForm: 1.2,
+  turned: 1.5,
+};
 const SHORTEST_LONG_FORM = 5;
-const SILENT_UNITS = ["mm", "in"];
 
 const later = (cost) => ({ cost, tier: TIER.otherReadings });
 
 /** "sw" stands for schwarz only as a word of its own, but "schwarz" may be part of Tiefschwarz. */
 function formRun({ tokens, key, endsCompounds }, settings) {
-  const isShort = key.length < SHORTEST_LONG_FORM;
-  return run(tokens, { ...(isShort && { mayStartInside: endsCompounds, mayEndInside: endsCompounds }), ...settings });
+  const isLong = key.length + tokens.length > SHORTEST_LONG_FORM && tokens[0].kind === "word";
+  const mayBePart = isLong || endsCompounds;
+  return run(tokens, { mayStartInside: mayBePart, mayEndInside: mayBePart, ...settings });
 }
 
 function otherForms(key, isBeingTyped) {
@@ -23,9 +32,9 @@ function otherForms(key, isBeingTyped) {
     .map((form) => formRun(form, later(COST.halfForm)));
 }
 
-/** Klemmen, ties, boxes, batteries, roter */
+/** Klemmen, ties, boxes, batteries, roter, threaded */
 function uninflected(key) {
-  const stems = [key.replace(/[ens]$/, ""), key.replace(/ies$/, "y").replace(/e[nrs]$/, "")];
+  const stems = [key.replace(/[ens]$/, ""), key.replace(/ies$/, "y").replace(/(e[dnrs]|ing)$/, "")];
   const tier = /(en|[^s]s)$/.test(key) ? TIER.finishedWords : TIER.otherReadings;
   return stems
     .filter((stem) => stem !== key && stem.length >= 3)
@@ -58,14 +67,13 @@ export const endsInUnit = (tokens) =>
 
 function otherUnits(tokens) {
   const [amount, unit] = [tokens.slice(0, -1), tokens[tokens.length - 1].key];
-  const forms = unitForms(unit);
-  const readings = forms
+  const readings = unitForms(unit)
     .filter((form) => form.key !== unit)
     .map((form) =>
       run([...amount, ...form.tokens], { mayStartInside: false, mayEndInside: false, cost: COST.otherUnit }),
     );
-  const isOftenLeftOut = forms.some((form) => SILENT_UNITS.includes(form.key));
-  return isOftenLeftOut ? [...readings, run(amount, amount.length > 1 ? {} : later(COST.apart))] : readings;
+  const tier = amount.length > 1 ? TIER.finishedWords : TIER.otherReadings;
+  return isSilentUnit(unit) ? [...readings, { ...readingsOf(amount, false), cost: COST.noUnit, tier }] : readings;
 }
 
 /** Cuts nym3x1,5 into nym and 3x1,5. A size stays whole, and keeps its unit. */
@@ -80,8 +88,14 @@ function partsOf(tokens) {
   return parts;
 }
 
-/** Trunking 40x60 is also sold as 60x40. Small numbers are a cable's cores and section, which never swap. */
-const isWidthByHeight = (key) => /^\d{2,}x\d{2,}$/.test(key) && key.split("x").every((side) => Number(side) >= 20);
+/** Trunking 40x60 is also sold as 60x40 and 40/60. Small numbers are a cable's cores and section, which never swap. */
+function otherDimensions(tokens) {
+  const [width, times, height, ...rest] = tokens;
+  const isDimensions = times?.kind === "times" && rest.length === 0 && Math.max(width.key, height?.key) >= 30;
+  if (!isDimensions) return [];
+  const whole = { isTypeNumber: false, mayStartInside: false, mayEndInside: false, ...later(COST.turned) };
+  return [run([height, times, width], whole), run([width, height], whole)];
+}
 
 /** Everything that one typed word, size or type number may stand for. */
 export function readingsOf(tokens, isBeingTyped) {
@@ -91,9 +105,8 @@ export function readingsOf(tokens, isBeingTyped) {
   const isAmount = hasUnit && parts.length === 1;
   const readings = [run(tokens, { isBeingTyped, ...(isAmount && { mayStartInside: false }) })];
 
-  readings.push(...otherForms(key, isBeingTyped));
+  readings.push(...otherForms(key, isBeingTyped), ...otherDimensions(tokens));
   if (hasUnit) readings.push(...otherUnits(tokens));
-  if (isWidthByHeight(key)) readings.push(run([...tokens].reverse(), later(COST.turned)));
   if (tokens.length === 1 && tokens[0].kind === "word") {
     readings.push(...uninflected(key), ...abbreviatedCompounds(key, isBeingTyped));
   }

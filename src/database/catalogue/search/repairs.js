@@ -68,7 +68,7 @@ function withoutUnits(query) {
 
 function leavingOut(query, unwanted) {
   const words = query.words.filter((word) => !unwanted.includes(word));
-  const saysEnough = words.some((word) => joinKeys(word.tokens).length >= SHORTEST_PART);
+  const saysEnough = words.some(({ tokens }) => tokens.length > 1 || tokens[0].key.length >= SHORTEST_PART);
   return saysEnough ? [{ ...query, words, leftOut: unwanted.map((word) => word.typed) }] : [];
 }
 

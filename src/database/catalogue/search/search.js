@@ -19,10 +19,9 @@ const toResult = ({ article, placesByWord }) => ({
 function correctionsIn(query, { article, placesByWord }) {
   return query.words.flatMap(({ typed, asTyped }, index) => {
     if (!asTyped || match(asTyped, spellingsOf(article))) return [];
-    const found = placesByWord[index].map((place) => {
-      const [range] = matchedRanges(article.text, [place]);
-      return range ? article.text.slice(...range) : place.spelling.run.slice(place.from, place.to);
-    });
+    const places = placesByWord[index];
+    const shown = matchedRanges(article.text, places).map((range) => article.text.slice(...range));
+    const found = shown.length > 0 ? shown : places.map(({ spelling, from, to }) => spelling.run.slice(from, to));
     return { typed, searched: found.join(" ") };
   });
 }

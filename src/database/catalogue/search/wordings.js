@@ -1,5 +1,5 @@
 import { joinKeys, tokenize } from "../text/tokens.js";
-import { ABBREVIATIONS, ASIDE_WORDS, FILLER_WORDS } from "./abbreviations.js";
+import { ABBREVIATIONS, ASIDE_WORDS, FILLER_WORDS, SILENT_UNITS } from "./abbreviations.js";
 
 const SHORTEST_HALF_WORD = 3;
 
@@ -20,9 +20,10 @@ function indexByKey(lines) {
 const lines = ABBREVIATIONS.split("\n").filter(Boolean);
 const units = indexByKey(lines.filter((line) => line.startsWith("#")));
 const words = indexByKey(lines.filter((line) => !line.startsWith("#")));
-const [fillers, asides] = [FILLER_WORDS, ASIDE_WORDS].map((line) => indexByKey([line]));
+const [silent, fillers, asides] = [SILENT_UNITS, FILLER_WORDS, ASIDE_WORDS].map((line) => indexByKey([line]));
 
 export const isUnit = (key) => units.has(key);
+export const isSilentUnit = (key) => unitForms(key).some((form) => silent.has(form.key));
 export const isFiller = (key) => fillers.has(key);
 export const startsAside = (key) => asides.has(key);
 

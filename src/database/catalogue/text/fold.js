@@ -3,7 +3,7 @@ const ACCENT = "\u0301";
 // What Unicode's own decomposition leaves alone, or would turn into several characters.
 const plainCharacters = new Map(
   Object.entries({ æ: "a", œ: "o", ø: "o", đ: "d", ł: "l", ı: "i", ς: "σ", µ: "u", μ: "u" }).concat(
-    ["×*", "–-", "‑-", "⁄/", '″"', '”"', '“"', "\ufffd?", "½½", "¼¼", "¾¾"].map((pair) => [...pair]),
+    ["×*", "–-", "‑-", "⁄/", '″"', '”"', '“"', "’'", "\ufffd?", "½½", "¼¼", "¾¾"].map((pair) => [...pair]),
   ),
 );
 

@@ -13,11 +13,13 @@ function addTerms(terms, { run, offsets, isShown }) {
   // One or two characters would match nearly every article number.
   const shortest = isShown ? 1 : EDGE_LENGTH;
   for (let index = 1; index < offsets.length; index += 1) {
-    const [start, end] = [offsets[index - 1], offsets[index]];
-    const longest = Math.min(EDGE_LENGTH, run.length - start);
-    for (let length = shortest; length <= longest; length += 1) terms.push(startTerm(run.slice(start, start + length)));
+    const [start, end, nextEnd] = [offsets[index - 1], offsets[index], offsets[index + 1]];
+    for (let to = start + shortest; to <= Math.min(start + EDGE_LENGTH, run.length); to += 1) {
+      const key = run.slice(start, to);
+      terms.push(startTerm(key));
+      if (key.length < EDGE_LENGTH && (to === end || to === nextEnd)) terms.push(wholeTerm(key));
+    }
     if (end >= EDGE_LENGTH) terms.push(endTerm(run.slice(end - EDGE_LENGTH, end)));
-    if (isShown && end - start < EDGE_LENGTH) terms.push(wholeTerm(run.slice(start, end)));
   }
 }
 

@@ -21,12 +21,15 @@ const PATTERNS = [
     (found) => found.replace(",", ".").replace(/\.?0*$/, ""),
   ],
   ["number", "\\d+", (found) => found],
-  // The "mm" in 80 mm x 80 mm
-  [null, "(?<=\\d ?)mm(?= ?[x*] ?\\d)"],
-  // 3x1,5, 3 * 1,5, 3G1,5, 4x2xAWG23; the second x is Cyrillic
-  ["times", `(?<=\\d *)(?:[xх*](?= *\\d)|g(?=\\d| +\\d[.,]\\d))|(?<=\\d)(?:\\*|x(?=[${LETTER}]{3}))`, () => "x"],
+  // 3x1,5, 3 * 1,5, 80 mm x 80, 3G1,5, 4x2xAWG23; the second x is Cyrillic
+  [
+    "times",
+    `(?<=\\d {0,3})(?:(?:(?:mm|"|in\\.?) ?)?[xх*](?= *\\d)|g(?=\\d| +\\d[.,]\\d))|(?<=\\d)(?:\\*|x(?=[${LETTER}]{3}))`,
+    () => "x",
+  ],
   ["word", `(?:mm\\^?2(?![.,]?\\d)|(?:qmm|sq ?mm)(?![${LETTER}]))`, () => "mm"],
   ["word", `(?<=[\\d½¼¾])(?:"|'')`, () => "in"],
+  ["word", "(?<=\\d)'", () => "ft"],
   // A question mark in a word is a letter that the wholesaler's export lost.
   ["word", `\\??[${LETTER}][${LETTER}?]*`, foldSharpS],
 ];
@@ -44,7 +47,7 @@ export function tokenize(text) {
   TOKEN.lastIndex = 0;
   for (let found = TOKEN.exec(folded); found; found = TOKEN.exec(folded)) {
     const [kind, , toKey] = PATTERNS[found.indexOf(found[0], 1) - 1];
-    const literal = kind && toKey(found[0]);
+    const literal = toKey(found[0]);
     if (!literal) continue;
     const previous = tokens[tokens.length - 1];
     const isJoined =
