@@ -1,4 +1,5 @@
 import { everydayArticles } from "./assortment/everyday.js";
+import { generateFamilyArticles } from "./assortment/families.js";
 import { GROUPS } from "./assortment/groups.js";
 import { createRandom } from "./assortment/random.js";
 import { CABLE_TYPES, DETAILS, QUALIFIERS, REMARKS, SYLLABLES } from "./assortment/words.js";
@@ -53,6 +54,8 @@ function* productRange(random, makers, language) {
 
 function* assortment(random, language) {
   yield* everydayArticles(language);
+  yield* generateFamilyArticles(language);
+  // Beyond the demo's size, random product names give the benchmarks a wide vocabulary.
   const makers = Array.from({ length: MAKER_COUNT }, () => madeUpName(random));
   for (;;) yield* productRange(random, makers, language);
 }
