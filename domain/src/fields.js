@@ -29,8 +29,8 @@ export const date = z.iso.date().refine(isThisCentury, "dateOutOfRange");
 
 export const instant = z.iso
   .datetime({ offset: true })
-  .refine(isThisCentury, "dateOutOfRange")
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  .refine(isThisCentury, "dateOutOfRange");
 
 const knownZones = new Set();
 

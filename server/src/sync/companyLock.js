@@ -3,6 +3,9 @@ import pLimit from "p-limit";
 
 const MAX_WAITERS = 500;
 
+// If a server loses power or network while it holds the lock, TCP takes hours to notice.
+const IDLE_TIMEOUT = "30s";
+
 // Writers of one company wait here, and not inside PostgreSQL, where each would hold a pooled connection.
 const queues = new Map();
 
@@ -23,6 +26,7 @@ async function inTurn(companyId, work) {
 export function withCompanyLock(db, companyId, work) {
   return inTurn(companyId, () =>
     db.transaction(async (tx) => {
+      await tx.run(`SET LOCAL idle_in_transaction_session_timeout = '${IDLE_TIMEOUT}'`);
       const locked = await tx.get(
         `INSERT INTO change_counters (company_id, changed_at) VALUES ($1, clock_timestamp())
          ON CONFLICT (company_id) DO UPDATE SET changed_at = clock_timestamp()

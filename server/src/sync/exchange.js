@@ -24,7 +24,7 @@ export async function exchangeChanges(db, account, request) {
   if (cursor.stamp > lastStamp) throw new Problem("restoreUnfinished");
 
   const { results, versions } = await pushOps(db, account, request.ops);
-  const isIdle = results.length === 0 && cursor.stamp === lastStamp;
+  const isIdle = results.length === 0 && cursor.stamp === lastStamp && cursor.masterDataVersion === masterDataVersion;
   const page = isIdle
     ? emptyPage(cursor)
     : await pullPage(db, account, { cursor, limit: request.limit, pushed: versions });

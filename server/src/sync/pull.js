@@ -1,3 +1,4 @@
+import { SYNC_LIMITS } from "@voltdocket/domain/sync";
 import { findLatestChanges, withRecords } from "./changeLog.js";
 import { horizonDate, pullsOnlyOwn, writeCursor } from "./cursor.js";
 import { findSyncPosition } from "./epoch.js";
@@ -36,11 +37,26 @@ function echoTest(pushed, userId) {
   return (change) => revisions.get(change.id) === change.rev;
 }
 
-/** A page carries the job of each of its records, since that job's own stamp may lie on a later page. */
-async function findMissingJobs(tx, account, visible) {
+/** A job embeds its customer's name and site address, which a release changes without stamping the job. */
+async function findJobIdsChangedByRelease(tx, account, cursor) {
+  if (cursor.masterDataVersion >= account.masterDataVersion) return [];
+  const jobs = await tx.all(
+    `SELECT id FROM jobs
+     WHERE company_id = $1 AND assigned_user_id = $2 AND status NOT IN ('exported', 'invoiced') AND EXISTS (
+       SELECT FROM released_records AS released
+       WHERE released.company_id = $1 AND released.version > $3
+         AND released.kind IN ('customers', 'sites') AND released.id IN (jobs.customer_id::text, jobs.site_id::text))
+     ORDER BY planned_date DESC LIMIT $4`,
+    [account.companyId, account.userId, cursor.masterDataVersion, SYNC_LIMITS.changesPerPage],
+  );
+  return jobs.map((job) => job.id);
+}
+
+/** The latest changes of those `jobIds` that `visible` does not already list. */
+async function findMissingJobs(tx, account, jobIds, visible) {
   const listedIds = new Set(visible.map((change) => change.id));
-  const jobIds = new Set(visible.flatMap(({ jobId }) => (jobId && !listedIds.has(jobId) ? jobId : [])));
-  const jobs = await findLatestChanges(tx, account.companyId, [...jobIds]);
+  const missingIds = [...new Set(jobIds)].filter((id) => !listedIds.has(id));
+  const jobs = await findLatestChanges(tx, account.companyId, missingIds);
   return [...jobs.values()].filter((job) => !pullsOnlyOwn(account) || job.createdOnDeviceId === account.deviceId);
 }
 
@@ -48,7 +64,7 @@ export const emptyPage = (cursor) => ({ changes: [], leftJobIds: [], cursor: wri
 
 /** The next changes that this account may see, read from one snapshot. */
 export function pullPage(db, account, { cursor, limit, pushed }) {
-  const { companyId, userId, deviceId } = account;
+  const { companyId, userId, deviceId, masterDataVersion } = account;
 
   async function read(tx) {
     const { lastStamp } = await findSyncPosition(tx, companyId);
@@ -61,11 +77,15 @@ export function pullPage(db, account, { cursor, limit, pushed }) {
     const visible = page.filter((change) => !change.hasLeft);
     const isEcho = echoTest(pushed, userId);
     const news = visible.filter((change) => !isEcho(change));
-    const changes = [...(await findMissingJobs(tx, account, visible)), ...(await withRecords(tx, companyId, news))];
+    // A page includes the job of each of its records, since that job's own stamp may be on a later page.
+    const parentIds = visible.flatMap((change) => change.jobId ?? []);
+    const releasedIds = await findJobIdsChangedByRelease(tx, account, cursor);
+    const jobs = await findMissingJobs(tx, account, [...parentIds, ...releasedIds], visible);
+    const changes = [...jobs, ...(await withRecords(tx, companyId, news))];
     return {
       changes: changes.map(({ entity, record }) => ({ entity, record })),
       leftJobIds: [...new Set(page.flatMap((change) => (change.hasLeft ? change.jobId : [])))],
-      cursor: writeCursor({ ...cursor, stamp: more ? page.at(-1).stamp : lastStamp }),
+      cursor: writeCursor({ ...cursor, masterDataVersion, stamp: more ? page.at(-1).stamp : lastStamp }),
       more,
     };
   }

@@ -24,7 +24,8 @@ export function createSync({ api, device, account, records, outbox, master, mast
   let hasNewProblems = false;
 
   outbox.counts.subscribe((counts) => {
-    hasNewProblems ||= counts.problemCount > store.getState().problemCount;
+    const { isSyncing, problemCount } = store.getState();
+    hasNewProblems ||= isSyncing && counts.problemCount > problemCount;
     store.setState(counts);
   });
 
