@@ -31,6 +31,10 @@ export default {
     en: "Prices that would be over %{factor} times higher or lower than before: %{count}, such as article %{articleNo}. Check the quantity that the prices are for, and their decimal mark.",
     de: "Preise, die über %{factor}-mal höher oder niedriger wären als bisher: %{count}, zum Beispiel Artikel %{articleNo}. Bitte Preiseinheit und Dezimalzeichen prüfen.",
   },
+  leadingZerosRestored: {
+    en: "Article numbers that had lost their leading zeros and were matched to your articles: %{count}, such as %{articleNo}.",
+    de: "Artikelnummern, denen die führenden Nullen fehlten und die Ihren Artikeln zugeordnet wurden: %{count}, zum Beispiel %{articleNo}.",
+  },
   importFilesMissing: {
     en: "A file has not arrived in full. Please choose the files again.",
     de: "Eine Datei ist nicht vollständig angekommen. Bitte die Dateien noch einmal wählen.",
@@ -50,8 +54,8 @@ export default {
     de: "Dieser Import wurde schon übernommen oder verworfen.",
   },
   notACompleteList: {
-    en: "These files look cut off or hold only prices, so they cannot count as the complete list.",
-    de: "Die Dateien wirken abgeschnitten oder enthalten nur Preise. Sie gelten deshalb nicht als vollständige Liste.",
+    en: "These files look incomplete or hold only prices, so they cannot count as the complete list.",
+    de: "Die Dateien wirken unvollständig oder enthalten nur Preise. Sie gelten deshalb nicht als vollständige Liste.",
   },
   workInterrupted: {
     status: 500,

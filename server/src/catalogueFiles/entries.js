@@ -1,7 +1,7 @@
 import { MAX_ARTICLE_NO_LENGTH, MAX_ARTICLE_TEXT_LENGTH, PRICE_BASES } from "@voltdocket/domain/articles";
 import { toPrice } from "@voltdocket/domain/numbers";
 import Big from "big.js";
-import { shorten } from "./files/text.js";
+import { looksMisdecoded, shorten } from "./files/text.js";
 import { UnreadableRow } from "./findings.js";
 import { knownUnit } from "./units.js";
 
@@ -80,6 +80,6 @@ export function toEntry(action, values, findings) {
   if (ean === undefined) findings.count("eansLeftOut", entry);
   if (isWhole && values.unit === "") findings.count("unitsAssumed", entry);
   if (isWhole && entry.text !== values.text) findings.count("textsShortened", entry);
-  if (isWhole && entry.text.includes("\ufffd")) findings.count("strangeCharacters", entry);
+  if (isWhole && looksMisdecoded(entry.text)) findings.count("strangeCharacters", entry);
   return entry;
 }

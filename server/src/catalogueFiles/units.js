@@ -18,5 +18,5 @@ const UNITS = new Map(
 /** The app's name for a unit as suppliers write it, or undefined. */
 export function knownUnit(written) {
   const spelling = written.toLowerCase();
-  return UNITS.get(spelling) ?? UNITS.get(spelling.replace(/[. ]/g, ""));
+  return UNITS.get(spelling) ?? UNITS.get(spelling.normalize("NFKC").replace(/[. ]/g, ""));
 }

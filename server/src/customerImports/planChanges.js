@@ -4,6 +4,7 @@ import { UnreadableRow } from "../catalogueFiles/findings.js";
 const fold = (text) =>
   text
     .toLowerCase()
+    .replace(/stra(ß|ss)e/g, "str")
     .replace(/[\s,.]+/g, " ")
     .trim();
 

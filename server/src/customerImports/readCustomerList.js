@@ -1,6 +1,7 @@
 import { FILE_LIMITS, hasNeededCustomerColumns } from "@voltdocket/domain/catalogueFiles";
 import { customerSchema, siteSchema } from "@voltdocket/domain/masterData";
 import { check, Problem } from "@voltdocket/domain/problem";
+import { looksMisdecoded } from "../catalogueFiles/files/text.js";
 import { withFiles } from "../catalogueFiles/files/withFiles.js";
 import { UnreadableRow } from "../catalogueFiles/findings.js";
 import { chooseTableFile } from "../catalogueFiles/tables/chooseTableFile.js";
@@ -12,20 +13,28 @@ const rowSchema = customerSchema.extend({ label: siteSchema.shape.label, address
 
 const join = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
+const BRITISH_POSTCODE = /^[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}$/i;
+
+/** The postcode decides between "4 Mill Lane, Leeds LS1 4AP" and "Mühlweg 4, 20095 Hamburg"; failing that, the columns. */
+function formatAddress(getText, columns) {
+  const [street, houseNumber, postcode, city] = ["street", "houseNumber", "postcode", "city"].map(getText);
+  const isBritishOrder = postcode ? BRITISH_POSTCODE.test(postcode) : columns.houseNumber < columns.street;
+  return isBritishOrder
+    ? { street: join(" ", houseNumber, street), town: join(" ", city, postcode) }
+    : { street: join(" ", street, houseNumber), town: join(" ", postcode, city) };
+}
+
 function readRow(row, columns) {
   const text = (field) => wordsIn(row, columns[field]) ?? "";
   const name = join(" ", text("name") || join(" ", text("firstName"), text("lastName")), text("name2"));
   if (!name) throw new UnreadableRow("rowWithoutName");
 
-  // Parts of an address keep the order of their columns: "4 Mill Lane, Leeds LS1 4AP" or "Mühlweg 4, 20095 Hamburg".
-  const inColumnOrder = (...fields) =>
-    join(" ", ...fields.sort((left, right) => columns[left] - columns[right]).map(text));
-  const street = inColumnOrder("street", "houseNumber");
+  const { street, town } = formatAddress(text, columns);
   const values = {
     number: columns.number === undefined ? "" : identifierIn(row, columns.number),
     name,
     label: text("siteLabel") || street || text("city") || name,
-    addressText: join(", ", street, inColumnOrder("postcode", "city")),
+    addressText: join(", ", street, town),
   };
   const [problem] = check(rowSchema, values).problems ?? [];
   if (problem) throw new UnreadableRow("cellTooLong", { ...problem.params, value: values[problem.field] });
@@ -60,7 +69,7 @@ export function readCustomerList(source, options, findings) {
       const words = row.cells.filter((cell) => /\p{L}/u.test(cell));
       if (words.length === 1 && saysTotal(words[0])) return findings.count("headingsAndTotalsSkipped", place);
       list.rows.push({ ...readRow(row, columns), ...place });
-      if (words.some((cell) => cell.includes("\ufffd"))) findings.count("strangeCharacters", place);
+      if (words.some(looksMisdecoded)) findings.count("strangeCharacters", place);
     });
     return list;
   });

@@ -9,8 +9,11 @@ const select = (...moreColumns) => `
     ${["created_at", ...moreColumns]}
   FROM imports JOIN suppliers ON suppliers.id = supplier_id WHERE imports.company_id = $1`;
 
-/** Only a whole list of whole articles can show that the others are no longer sold. */
-export const canBeCompleteList = (summary) => summary !== null && summary.articleCount > 0 && !summary.looksCutOff;
+/** Only a delivery of full articles that was read in its entirety can show that the others are no longer sold. */
+export function canBeCompleteList(summary) {
+  if (summary === null || summary.articleCount === 0 || summary.looksCutOff) return false;
+  return !summary.warnings.some(({ code }) => code === "sheetsLeftOut");
+}
 
 export const listOpenImports = (db, companyId) =>
   db.all(`${select()} AND ${IS_OPEN} ORDER BY created_at DESC`, [companyId]);

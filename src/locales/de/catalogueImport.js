@@ -55,7 +55,7 @@ export default {
     },
     label: "Das ist die vollständige Liste des Lieferanten",
     detail: "Mit Haken gilt, was fehlt, als nicht mehr lieferbar. Ohne Haken bleibt es.",
-    cutOff: "Was fehlt, bleibt im Katalog, weil die Dateien unvollständig aussehen.",
+    cutOff: "Fehlende Artikel bleiben erhalten, weil dies vielleicht nur ein Teil der Liste ist.",
   },
   samples: {
     number: "Nummer",
@@ -84,7 +84,7 @@ export default {
   },
   question: {
     title: "Eine Frage",
-    hint: "Ihre Antwort gilt für alle solchen Preise und wird für diesen Lieferanten gemerkt.",
+    hint: "Ihre Antwort gilt für die ganze Liste und wird für diesen Lieferanten gemerkt.",
   },
   columns: {
     title: "Spalten zuordnen",

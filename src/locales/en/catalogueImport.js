@@ -55,7 +55,7 @@ export default {
     },
     label: "This is the supplier’s complete list",
     detail: "With a tick, what is missing counts as no longer sold. Without one, it stays.",
-    cutOff: "Nothing is removed for being missing, because the files look incomplete.",
+    cutOff: "Nothing is removed for being missing, because this may be only part of the list.",
   },
   samples: {
     number: "Number",
@@ -83,7 +83,7 @@ export default {
   },
   question: {
     title: "One question",
-    hint: "Your answer counts for all such prices, and is remembered for this supplier.",
+    hint: "Your answer counts for the whole list, and is remembered for this supplier.",
   },
   columns: {
     title: "Match the columns",
@@ -169,7 +169,7 @@ export default {
     result: "%{added} new, %{changed} changed, %{gone} no longer sold",
   },
   finished: {
-    release: "Go to Release",
+    release: "Go to release",
     later: "Release later",
     nothingChanged: "Everything was already up to date.",
   },

@@ -89,6 +89,10 @@ export default {
     en: "Which column holds the customer’s name?",
     de: "In welcher Spalte steht der Name des Kunden?",
   },
+  whichPriceColumn: {
+    en: "The list has several prices: %{headings}. Which is the list price without VAT?",
+    de: "Die Liste hat mehrere Preise: %{headings}. Welcher ist der Listenpreis ohne Mehrwertsteuer?",
+  },
   whichDecimalMark: {
     en: "The price %{value} in line %{line} can be read in two ways. Which is meant?",
     de: "Der Preis %{value} in Zeile %{line} lässt sich auf zwei Arten lesen. Was ist gemeint?",

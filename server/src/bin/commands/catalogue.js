@@ -17,6 +17,7 @@ import { readDelivery } from "../../catalogueFiles/readDelivery.js";
 const SEPARATOR_NAMES = SEPARATORS.map((separator) => separator.replace("\t", "tab"));
 const HOW_TO_ANSWER = {
   columns: "Answer with, for example, --columns articleNo=1,text=2,price=3",
+  priceColumn: "Answer with, for example, --columns articleNo=1,text=2,price=3 --price-kind list",
   decimalMark: "Answer with --decimal-mark , or --decimal-mark .",
 };
 
@@ -80,7 +81,7 @@ async function check(paths, { separator, priceScale, ...others }, command) {
 
   const [question] = summary.questions;
   if (question) {
-    const columns = question.option === "columns" ? describeColumns(summary.table) : [];
+    const columns = question.option === "decimalMark" ? [] : describeColumns(summary.table);
     command.error([sentence(question), ...columns, HOW_TO_ANSWER[question.option]].join("\n"));
   }
 

@@ -1,10 +1,11 @@
 import { stripVTControlCharacters } from "node:util";
 import { Problem } from "@voltdocket/domain/problem";
 import iconv from "iconv-lite";
-import { detect } from "jschardet";
+import { detectAll } from "jschardet";
 
 const MAX_LINE_LENGTH = 1_000_000;
 const SAMPLE_LENGTH = 64_000;
+const TIE_RATIO = 0.995;
 
 const UNICODE = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"];
 const NEEDS_CLEANING = /[^ -~¡-¬®-ÿ]| {2}/;
@@ -20,13 +21,25 @@ export function cleanText(written) {
     .normalize("NFC");
 }
 
+// Umlauts decoded with the wrong character set: "StÃ¼ck" (UTF-8), "StŸck" (Mac), "Z„hler" (DOS), "▄bergang" (Windows).
+const MISDECODED_TEXT = /[\ufffd─▄▀]|Ã[¤¶¼Ÿ„–œ]|\p{L}[ŸŠ„]\p{Ll}/u;
+
+export const looksMisdecoded = (text) => MISDECODED_TEXT.test(text);
+
 export const shorten = (text, length) => (text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text);
 
 export const joinTexts = (first, second) => (first && second ? `${first} ${second}` : first || second);
 
-/** Names the character set of some bytes, or gives null if they are not text. */
-export function characterSetOf(bytes, legacySets = ["windows-1252"]) {
-  const name = detect(bytes, { detectEncodings: [...UNICODE, ...legacySets] }).encoding?.toLowerCase();
+/**
+ * Returns the character set of `bytes`, or null if they are not text. With only a few umlauts the detector rates
+ * several sets equally. The first of `legacySets`, the format's default, then wins.
+ */
+export function identifyCharacterSet(bytes, legacySets) {
+  const results = detectAll(bytes, { detectEncodings: [...UNICODE, ...legacySets], minimumThreshold: 0 });
+  const tiedNames = results
+    .filter(({ confidence }) => confidence >= results[0].confidence * TIE_RATIO)
+    .map(({ encoding }) => encoding?.toLowerCase());
+  const name = legacySets.find((legacySet) => tiedNames.includes(legacySet)) ?? tiedNames[0];
   return name?.match(/^utf-\d+/)?.[0] ?? name ?? null;
 }
 
@@ -38,7 +51,7 @@ export async function detectCharacterSet(file, legacySets) {
     for (const line of lines) if (/[\x80-\xff]/.test(line)) sample += `${line.replace(/[\0-\x1f]/g, " ")}\n`;
     if (sample.length > SAMPLE_LENGTH) break;
   }
-  return characterSetOf(Buffer.from(sample, "latin1"), legacySets) ?? legacySets[0];
+  return identifyCharacterSet(Buffer.from(sample, "latin1"), legacySets) ?? legacySets[0];
 }
 
 /**

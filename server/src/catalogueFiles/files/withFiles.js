@@ -6,7 +6,7 @@ import { join, posix } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { FILE_LIMITS } from "@voltdocket/domain/catalogueFiles";
 import { Problem } from "@voltdocket/domain/problem";
-import { characterSetOf, cleanText, shorten } from "./text.js";
+import { cleanText, identifyCharacterSet, shorten } from "./text.js";
 import { openZip } from "./zip.js";
 
 const HEAD_LENGTH = 8192;
@@ -65,7 +65,7 @@ export async function withFiles(sources, { signal, maxBytes = FILE_LIMITS.delive
     const file = { ...source, name: shorten(cleanText(source.name), 200), head };
     const signed = SIGNATURES[head.toString("hex", 0, 4)];
     if (signed !== "zip" || depth === MAX_ZIP_DEPTH) {
-      const characterSet = characterSetOf(head, ["cp850"]);
+      const characterSet = identifyCharacterSet(head, ["cp850"]);
       return files.push({
         ...file,
         kind: signed ?? (characterSet ? "text" : "other"),

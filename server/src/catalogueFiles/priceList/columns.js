@@ -4,9 +4,11 @@ const NUMBER = "(nr|nummer|no|number|num|code|id|ref)";
 const ITEM = "(artikel|art|produkt|material|mat|waren|article|item|product|part|stock)";
 const MONEY = "(in)?(eur|euro|chf|gbp|usd|cents?|ct|pence)?";
 const VAT = "((ohne|zzgl|exkl|excl?|excluding|o)(mwst|ust|vat))?";
-const PER = "((je|pro|per)?(\\d*(m|st|stk|stueck|pcs|me|pe|einheit|unit|each|ea|meter|metre)|\\d+))?";
+const PER =
+  "((je|pro|per)?(\\d*(k?m|lfm|st|stk|stck|stueck|pcs|pieces?|me|pe|einheit|unit|each|ea|meter|metre)|\\d+))?";
 
 const priceHeading = (pattern) => whole(`(${pattern})${VAT}${MONEY}${PER}${MONEY}${VAT}`);
+const ANY_PRICE = "((listen|list|verkaufs)?(preis|price)|lp|vk)";
 
 export const PRICE_LIST_HEADINGS = {
   articleNo: [
@@ -28,12 +30,14 @@ export const PRICE_LIST_HEADINGS = {
     whole("(verkaufs|basis|bestell|liefer)(mengen)?einheit|(sales|selling|order|base)unit|unitofsale|um|vme|bme"),
   ],
   price: [
+    priceHeading(`(neuer|aktueller|new|current)${ANY_PRICE}|${ANY_PRICE}(neu|aktuell|new)`),
     priceHeading(
       "(listen|list|katalog|verkaufs|vk|trade|retail|selling|sales)(preis|price)(netto|net)?|lp|vk1?|vknetto|nettovk|liste?",
     ),
     priceHeading("(einzel|stueck|einheits|e|unit)?(preis|price)|ep|brutto|bruttopreis|preisbrutto|gross|grossprice"),
-    priceHeading("uvp|rrp|msrp|trade|retail|betrag|amount|rate|(neuer|aktueller|new|current)(preis|price)|preisneu"),
+    priceHeading("uvp|rrp|msrp|trade|retail|betrag|amount|rate"),
     /^(listenpreis|listprice|preis(ab|gueltig|stand)|price(from|valid))/,
+    priceHeading("eur|euro|chf|gbp"),
   ],
   netPrice: [
     priceHeading(
@@ -59,8 +63,6 @@ export const PRICE_LIST_HEADINGS = {
   subGroup: [whole("unter(waren)?gruppe|unterkategorie|sub(group|category)"), whole("warengruppe|wg|wgr")],
 };
 
-const BASIS_IN_HEADING = /(?:\/|\b(?:je|pro|per))\s*(10{1,3}|1[.,]000)(?![\d.,])/i;
-
 /** A column called "Unit" that holds only 1, 10, 100 and 1000 is the price basis. */
 function holdsPriceBases(table, column) {
   const values = table.sampleRows
@@ -69,20 +71,26 @@ function holdsPriceBases(table, column) {
   return values.length > 0 && values.every((value) => /^(10{0,3}|1[.,]000)$/.test(value));
 }
 
+/** A column headed "Article" holds either numbers or descriptions. Only its values tell which. */
+function holdsDescriptions(table, column) {
+  const heading = foldHeading(table.headings[column] ?? "");
+  const rowsWithWords = table.sampleRows.filter((row) => /\p{Ll}{3}|\p{L} /u.test(row.cells[column] ?? ""));
+  const isTextHeading = PRICE_LIST_HEADINGS.text.some((pattern) => pattern.test(heading));
+  return isTextHeading && rowsWithWords.length > table.sampleRows.length / 2;
+}
+
 function recogniseColumns(table) {
-  let columns = { ...table.recognisedColumns };
+  let { headings, recognisedColumns: columns } = table;
+  if (columns.text === undefined && holdsDescriptions(table, columns.articleNo)) {
+    headings = headings.with(columns.articleNo, "Description");
+    columns = matchHeadings(headings, PRICE_LIST_HEADINGS);
+  }
   if (holdsPriceBases(table, columns.unit)) {
-    columns = {
-      priceBasis: columns.unit,
-      ...matchHeadings(table.headings.with(columns.unit, ""), PRICE_LIST_HEADINGS),
-    };
+    columns = { priceBasis: columns.unit, ...matchHeadings(headings.with(columns.unit, ""), PRICE_LIST_HEADINGS) };
   }
   const { netPrice, ...others } = columns;
   return netPrice !== undefined && columns.price === undefined ? { ...others, price: netPrice } : columns;
 }
-
-/** The quantity in a heading such as "Price per 100 m". */
-export const basisInHeading = (heading = "") => Number(BASIS_IN_HEADING.exec(heading)?.[1].replace(/\D/, "")) || null;
 
 /** The columns, and what their prices mean: as the clerk says, or else as the headings do. */
 export function settleColumns(table, options) {

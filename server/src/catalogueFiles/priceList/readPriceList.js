@@ -6,6 +6,7 @@ import { createBuckets } from "../buckets.js";
 import { roundPrice, toEntry } from "../entries.js";
 import { refuseTooManyArticles, UnreadableRow } from "../findings.js";
 import { settleColumns } from "./columns.js";
+import { findPriceColumnQuestion } from "./priceColumnQuestion.js";
 import { openPriceList, toRemember } from "./remembered.js";
 import { createRowReader } from "./rows.js";
 
@@ -84,6 +85,8 @@ export async function readPriceList(file, { findings, folder, options: correctio
   if (!hasNeededPriceListColumns(settled.columns) || (isCorrected && table.sampleRows.length === 0)) {
     return { ...summary, questions: [{ option: "columns", code: "whichColumns", params: {} }] };
   }
+  const priceColumnQuestion = !options.columns && findPriceColumnQuestion(table, settled.columns);
+  if (priceColumnQuestion) return { ...summary, questions: [priceColumnQuestion] };
 
   const buckets = createBuckets(folder, table.size);
   const { marks, currencies, ambiguous, absentFields } = await scan(table, settled, buckets, findings);

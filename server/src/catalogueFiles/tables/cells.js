@@ -5,6 +5,9 @@ import { UnreadableRow } from "../findings.js";
 const FORCED_TEXT = /^="(.*)"$|^'(\d.*)$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-ZÜ/0]+[!?])$/;
 const EXPONENT = /^\d([.,]\d+)?E\+\d+$/i;
+// Excel saves the number 1-2 as "01. Feb" or "1-Feb", and 3-16 as "Mrz 16" or "Mar-16". "MAR-16" is a real number.
+const MONTH = "(Jan|Feb|Mar|Mrz|Mär|Apr|May|Mai|Jun|Jul|Aug|Sep|Oct|Okt|Nov|Dec|Dez)";
+const SHORT_DATE = new RegExp(`^(\\d\\d?(\\. ?|-)${MONTH}|${MONTH}[ -]\\d\\d)$`);
 const TOTAL =
   /^((zwischen|gesamt|end)?summe|gesamt(ergebnis|betrag)?|ergebnis|übertrag|(sub|grand )?totals?|sum)\b:?( \W*\d.*)?$/i;
 
@@ -21,7 +24,7 @@ const isErrorCell = (row, column) =>
 /** The text of a cell that identifies its row, unless a spreadsheet has turned it into something else. */
 export function identifierIn(row, column) {
   const value = cellText(row, column);
-  if (row.types?.[column] === "date" || isErrorCell(row, column) || EXPONENT.test(value)) {
+  if (row.types?.[column] === "date" || isErrorCell(row, column) || EXPONENT.test(value) || SHORT_DATE.test(value)) {
     throw new UnreadableRow("numberSpoiled", { value });
   }
   return value;

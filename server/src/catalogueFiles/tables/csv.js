@@ -36,11 +36,23 @@ function createSplitter(separator) {
   };
 }
 
+/**
+ * A spreadsheet that expects another separator loads each line into one cell. It then saves that cell in quotes, or
+ * pads the line with its own separators. Returns the line as it was before.
+ */
+function unwrapLine(line, separator) {
+  const unpadded = separator === "," && line.endsWith(";") ? line.replace(/(?<!;);+$/, "") : line;
+  if (!unpadded.startsWith('"') || !unpadded.endsWith('"')) return unpadded;
+  const content = unpadded.slice(1, -1);
+  const isSingleCell = !content.replaceAll('""', "").includes('"');
+  return isSingleCell && content.indexOf(separator) > 0 ? content.replaceAll('""', '"') : unpadded;
+}
+
 async function* readRows(file, characterSet, separator) {
   const splitRow = createSplitter(separator);
   let carried = [];
   for await (const batch of readLines(file, characterSet)) {
-    const lines = carried.concat(batch.lines);
+    const lines = carried.concat(batch.lines.map((line) => unwrapLine(line, separator)));
     const firstLine = batch.firstLine - carried.length;
     const rows = [];
     let index = firstLine === 1 && SEPARATOR_LINE.test(lines[0]) ? 1 : 0;

@@ -1,12 +1,12 @@
 const MAX_HEADING_LENGTH = 80;
-const UMLAUTS = { ä: "ae", ö: "oe", ü: "ue", ß: "ss", "#": "no" };
+const TRANSLITERATIONS = { ä: "ae", ö: "oe", ü: "ue", ß: "ss", "#": "no", "€": "eur", "£": "gbp" };
 
 /** "Art.-Nr." becomes "artnr", so that a pattern need not know how a heading is spelled. */
 export const foldHeading = (heading) =>
   heading
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[äöüß#]/g, (letter) => UMLAUTS[letter])
+    .replace(/[äöüß#€£]/g, (character) => TRANSLITERATIONS[character])
     .replace(/[^a-z0-9]/g, "");
 
 export const whole = (pattern) => new RegExp(`^(${pattern})$`);

@@ -1,4 +1,4 @@
-import { cleanText } from "../files/text.js";
+import { cleanText, joinTexts } from "../files/text.js";
 import { isBlankRow } from "./cells.js";
 import { matchHeadings } from "./headings.js";
 
@@ -24,8 +24,21 @@ function commonWidth(rows) {
   return { width, count };
 }
 
+const countKnownHeadings = (cells, vocabulary) => Object.keys(matchHeadings(cells, vocabulary)).length;
+
+/** The cells of `rows[index]`, joined with the line above if headings span both, as "List" above "price" does. */
+function getHeadingCells(rows, index, vocabulary) {
+  const { line, cells } = rows[index];
+  const previousRow = rows[index - 1];
+  if (previousRow?.line !== line - 1 || hasNumber(rows[index])) return cells;
+  const joinedCells = Array.from({ length: Math.max(cells.length, previousRow.cells.length) }, (_, column) =>
+    joinTexts(previousRow.cells[column], cells[column] ?? ""),
+  );
+  return countKnownHeadings(joinedCells, vocabulary) > countKnownHeadings(cells, vocabulary) ? joinedCells : cells;
+}
+
 function findHeadingRow(rows, vocabulary) {
-  const scores = rows.map((row) => Object.keys(matchHeadings(row.cells, vocabulary)).length);
+  const scores = rows.map((_, index) => countKnownHeadings(getHeadingCells(rows, index, vocabulary), vocabulary));
   const best = Math.max(0, ...scores);
   if (best >= 2) return rows[scores.indexOf(best)];
 
@@ -39,7 +52,8 @@ function findHeadingRow(rows, vocabulary) {
 export async function studyLayout(reading, vocabulary, chosenHeadingLine) {
   const topRows = await readTopRows(reading);
   const headingLine = chosenHeadingLine ?? findHeadingRow(topRows, vocabulary)?.line ?? 0;
-  const headings = topRows.find((row) => row.line === headingLine)?.cells ?? [];
+  const headingIndex = topRows.findIndex((row) => row.line === headingLine);
+  const headings = headingIndex === -1 ? [] : getHeadingCells(topRows, headingIndex, vocabulary);
   const sampleRows = topRows.filter((row) => row.line > headingLine);
   const columns = matchHeadings(headings, vocabulary);
 

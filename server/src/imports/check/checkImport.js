@@ -7,6 +7,7 @@ import { READING } from "../steps.js";
 import { deleteFindings } from "../store.js";
 import { recordChanges } from "./changes.js";
 import { countChanges, recordUnreadableRows, sampleChanges, warnOfPriceJumps } from "./findings.js";
+import { restoreLeadingZeros } from "./leadingZeros.js";
 import { planRenumbering } from "./renumbering.js";
 import { stageDelivery } from "./staging.js";
 
@@ -34,6 +35,7 @@ export async function checkImport(db, row, { signal, onProgress }) {
     // Taken before comparing, so that a change made during the comparison also outdates it.
     const { revision } = await readSupplier();
     await deleteFindings(tx, id);
+    const leadingZeroWarnings = summary.table ? await restoreLeadingZeros(tx, supplierId) : [];
     await planRenumbering(tx, supplierId);
     signal.throwIfAborted();
     await recordChanges(tx, row, summary);
@@ -44,7 +46,10 @@ export async function checkImport(db, row, { signal, onProgress }) {
     await finishStep(tx, READING, row, {
       state: "checked",
       supplierRevision: revision,
-      summary: { ...summary, warnings: [...(await warnOfPriceJumps(tx, id)), ...summary.warnings] },
+      summary: {
+        ...summary,
+        warnings: [...(await warnOfPriceJumps(tx, id)), ...leadingZeroWarnings, ...summary.warnings],
+      },
       remember,
       groups: JSON.stringify(groups),
       counts: { ...counts, unreadable, groups: await countChangedGroups(tx, supplierId, groups) },

@@ -5,10 +5,10 @@ import { useWording } from "@/contexts/WordingContext";
 import { useCatalogueImport } from "@/hooks/importing/useCatalogueImport";
 import CatalogueCheck from "./CatalogueCheck";
 import CatalogueUsed from "./CatalogueUsed";
-import DecimalMarkQuestion from "./DecimalMarkQuestion";
 import ImportProgress from "./ImportProgress";
 import ImportStopped from "./ImportStopped";
 import PriceListCorrections from "./PriceListCorrections";
+import PriceQuestion from "./PriceQuestion";
 
 /** Steps 2 and 3. The import lives on the server, so this only shows the state that it is in. */
 export default function CatalogueImport({ importId }) {
@@ -37,7 +37,7 @@ export default function CatalogueImport({ importId }) {
       return <PriceListCorrections {...shared} isAsked={question?.option === "columns"} onToggle={setIsCorrecting} />;
     }
     const onCorrect = () => setIsCorrecting(true);
-    if (question) return <DecimalMarkQuestion {...shared} question={question} onCorrect={onCorrect} />;
+    if (question) return <PriceQuestion {...shared} question={question} onCorrect={onCorrect} />;
     return <CatalogueCheck {...shared} onAccept={accept} onCorrect={onCorrect} />;
   }
 

@@ -5,23 +5,20 @@ import { useWording } from "@/contexts/WordingContext";
 
 export default function CompleteListChoice({ delivery: { counts, summary, canBeCompleteList }, value, onChange }) {
   const { t, format } = useWording();
-  if (counts.missing === 0 || (!canBeCompleteList && !summary.looksCutOff)) return null;
+  if (!canBeCompleteList && summary.articleCount > 0) return <Text>{t("catalogueImport.completeList.cutOff")}</Text>;
+  if (counts.missing === 0) return null;
 
   return (
     <Card>
       <Text variant="strong">
         {t("catalogueImport.completeList.missing", { count: counts.missing, number: format.number(counts.missing) })}
       </Text>
-      {canBeCompleteList ? (
-        <Checkbox
-          label={t("catalogueImport.completeList.label")}
-          detail={t("catalogueImport.completeList.detail")}
-          value={value}
-          onChange={onChange}
-        />
-      ) : (
-        <Text>{t("catalogueImport.completeList.cutOff")}</Text>
-      )}
+      <Checkbox
+        label={t("catalogueImport.completeList.label")}
+        detail={t("catalogueImport.completeList.detail")}
+        value={value}
+        onChange={onChange}
+      />
     </Card>
   );
 }
