@@ -54,5 +54,10 @@ export default defineConfig([
     },
   },
   { files: ["{server,dev,test,bench}/**", "*.{js,cjs}"], languageOptions: { globals: globals.node } },
+  // A benchmark installs its peers only when it runs.
+  {
+    files: ["bench/**"],
+    rules: { "import/no-unresolved": ["error", { ignore: ["^(flexsearch|minisearch|pouchdb-node)$"] }] },
+  },
   { files: ["test/screens/**"], languageOptions: { globals: globals.jest } },
 ]);
