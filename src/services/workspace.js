@@ -1,4 +1,5 @@
 import { createCatalogue } from "../database/catalogue/catalogue.js";
+import { mergeAfterDownloads } from "../database/catalogue/mergeIndex.js";
 import { openMaster } from "../database/master/index.js";
 import { openRecords } from "../database/records/openRecords.js";
 import { createMasterDownload } from "./masterDownload.js";
@@ -31,11 +32,13 @@ export async function openWorkspace({ device, account }) {
   });
   const catalogue = createCatalogue({ master, records });
   const masterDownload = createMasterDownload({ api, master });
+  const stopMerging = mergeAfterDownloads(master.db, masterDownload);
   const sync = createSync({ api, device, account, records, outbox, master, masterDownload });
 
   async function close() {
     await sync.close();
     await masterDownload.stop();
+    await stopMerging();
     await catalogue.close();
     await Promise.all([records.db.close(), master.close()]);
   }

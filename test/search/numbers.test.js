@@ -37,6 +37,14 @@ test("separators in a number do not matter, and it can be mixed with words", asy
   }
 });
 
+test("a number of digits alone can be mixed with words", async () => {
+  assert.deepEqual(await numbersFound("wire 01103"), ["0110330"]);
+});
+
+test("a size does not match the middle of an article number", async () => {
+  assert.deepEqual(await numbersFound("wire 1033"), []);
+});
+
 test("a size is not taken for the number with the same digits", async () => {
   assert.deepEqual(await numbersFound("1,5"), []);
   assert.deepEqual(await numbersFound("nym 5x25"), []);

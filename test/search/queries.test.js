@@ -72,6 +72,7 @@ describe("compounds and type numbers", () => {
   findsOnly("Abzweigdose", ["dose", "abzweig dose", "dosen"], ["Kommando Sensor"]);
   findsOnly("Dimmer Einbaueinsatz", ["einsatz"]);
   findsOnly("Schukoeinsatz", ["einsatz", "schukoeinsatz"]);
+  findsOnly("Adapter ADP-N3EU-EDP", ["adpn3euedp"]);
   findsOnly("Schalter 7QV3344-6", ["3344", "7qv33446", "qv3344", "7qv 3344 6"], ["Schalter 7QV3646-6"]);
 });
 
@@ -99,6 +100,7 @@ describe("closeness", () => {
   ranks("dose", ["Dose", "Gerätedose tief", "Dosenbohrer"]);
   ranks("klemme 5", ["Klemme 5-Leiter mit Hebel", "Klemme 50"]);
   ranks("akku 12v 12", ["Akku 12V 12 Ah", "Akku 12V 7 Ah"]);
+  ranks("clip 16mm", ["Clip for tube 16 mm", "Clip TP 16 white"]);
   ranks("box", ["Box deep", "Box deep with lid and screws"]);
 });
 

@@ -46,6 +46,36 @@ describe("repairs", () => {
     assert.deepEqual([articles.length, leftOut], [1, ["Zyxxo"]]);
   });
 
+  test("a typo that looks like an umlaut is corrected", async () => {
+    const { corrections } = await searchIn(["Hovedsentral"], "hvoedsentral");
+    assert.deepEqual(corrections, [{ typed: "hvoedsentral", searched: "Hovedsentral" }]);
+  });
+
+  test("a word is found as its consonants", async () => {
+    const { corrections } = await searchIn(["PVC ADPTR", "PVC ELBOW"], "pvc adapter");
+    assert.deepEqual(corrections, [{ typed: "adapter", searched: "ADPTR" }]);
+  });
+
+  test("an unknown compound is searched as its last part", async () => {
+    const { corrections } = await searchIn(["Klemme 3-Leiter"], "wagoklemme");
+    assert.deepEqual(corrections, [{ typed: "wagoklemme", searched: "Klemme" }]);
+  });
+
+  test("a word of two letters is kept when an unknown word is left out", async () => {
+    const { articles, leftOut } = await searchIn(["PN 1,5 sort", "RK 1,5 sort"], "pn 1,5 svart");
+    assert.deepEqual([articles.map((article) => article.text), leftOut], [["PN 1,5 sort"], ["svart"]]);
+  });
+
+  test("when no article has every word, all that lack one word are listed once, and the result says so", async () => {
+    const texts = many(240, (index) => `${["Cable red", "Cable drum", "Drum red", "Cable"][index % 4]} ${index}`);
+    const firstPage = await searchIn(texts, "cable drum red");
+    const found = [];
+    for (let page = firstPage; page; page = await page.more?.()) found.push(...page.articles.map(({ text }) => text));
+
+    assert.equal(firstPage.isPartial, true);
+    assert.deepEqual(found.sort(), texts.filter((_, index) => index % 4 !== 3).sort());
+  });
+
   test("digits are never corrected or left out", async () => {
     for (const typed of ["mantelltg 3x2,5", "mantelltg 3x15", "klemme 921414", "921-414", "xbn117"]) {
       const { articles } = await searchIn([...TEXTS, "Klemme 921-413", "Automat XBN116"], typed);

@@ -8,13 +8,14 @@ import { useArticleSearch } from "@/hooks/material/useCatalogue";
 export default function SearchResults({ text, header, ...list }) {
   const { t } = useWording();
   const query = useArticleSearch(text);
-  const { articles, corrections = [], leftOut = [], text: answeredText } = query.data ?? {};
+  const { articles, corrections = [], leftOut = [], isPartial, text: answeredText } = query.data ?? {};
   const scroller = useRef(null);
   useEffect(() => void scroller.current?.scrollToOffset({ offset: 0, animated: false }), [answeredText]);
 
   const changes = [
     ...corrections.map((correction) => t("material.search.corrected", correction)),
     ...leftOut.map((word) => t("material.search.leftOut", { word })),
+    ...(isPartial ? [t("material.search.partial")] : []),
   ];
 
   return (

@@ -3,10 +3,14 @@ import { toColumnName } from "@voltdocket/domain/columns";
 
 const COLUMNS = ARTICLE_COLUMNS.map((field) => `articles.${toColumnName(field)}`);
 
-/** An article from an array in the order of ARTICLE_COLUMNS. */
+const FIELDS = [...ARTICLE_COLUMNS, "supplierName"];
+// Copies of one template share a hidden class, which objects that grow key by key do not.
+const EMPTY_ARTICLE = Object.fromEntries(FIELDS.map((field) => [field, null]));
+
+/** An article from an array in the order of ARTICLE_COLUMNS, which the supplier's name may follow. */
 export function toArticle(row) {
-  const article = {};
-  ARTICLE_COLUMNS.forEach((field, index) => (article[field] = row[index]));
+  const article = { ...EMPTY_ARTICLE };
+  FIELDS.forEach((field, index) => (article[field] = row[index]));
   return article;
 }
 
@@ -16,12 +20,12 @@ export function toArticle(row) {
  */
 export async function readArticles(db, selectIds, params) {
   const { rows } = await db.get(
-    `SELECT json_group_array(json_array(${COLUMNS}, suppliers.name)) AS rows
+    `SELECT json_group_array(json_array(${COLUMNS}, ifnull(suppliers.name, ''))) AS rows
      FROM (${selectIds}) AS found CROSS JOIN articles ON articles.id = found.id
      LEFT JOIN suppliers ON suppliers.id = articles.supplier_id`,
     params,
   );
-  return JSON.parse(rows).map((row) => Object.assign(toArticle(row), { supplierName: row[COLUMNS.length] ?? "" }));
+  return JSON.parse(rows).map(toArticle);
 }
 
 /** Includes articles that are no longer sold. */

@@ -1,4 +1,7 @@
-const TERMS_ONLY = `content='', contentless_delete=1, detail=none, tokenize="ascii tokenchars './+^$='"`;
+const TERMS_ONLY = `content='', columnsize=0, detail=none, tokenize="ascii tokenchars './+^$='"`;
+
+// FTS5 skips through a long list of row ids page by page, so pages of a quarter of the default make AND faster.
+const TERMS_PAGE_BYTES = 1000;
 
 export const ARTICLE_TABLE = `
   CREATE TABLE articles (
@@ -27,6 +30,7 @@ export const ARTICLE_TABLE = `
 export const CATALOGUE_SCHEMA = `
   ${ARTICLE_TABLE}
   CREATE VIRTUAL TABLE article_terms USING fts5(terms, ${TERMS_ONLY});
+  INSERT INTO article_terms (article_terms, rank) VALUES ('pgsz', ${TERMS_PAGE_BYTES});
   CREATE VIRTUAL TABLE article_numbers USING fts5(numbers, ${TERMS_ONLY});
   CREATE VIRTUAL TABLE article_number_list USING fts5vocab(article_numbers, instance);
 

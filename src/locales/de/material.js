@@ -22,6 +22,7 @@ export default {
     nothing: "Nichts gefunden",
     advice: "Versuchen Sie weniger Wörter oder die Artikelnummer.",
     corrected: "Statt „%{typed}“ wurde „%{searched}“ gesucht.",
+    partial: "Kein Artikel enthält alle Wörter. Diese passen am besten.",
     leftOut: "Ohne „%{word}“ gesucht.",
   },
   recent: {

@@ -22,6 +22,7 @@ export default {
     nothing: "Nothing found",
     advice: "Try fewer words, or the article number.",
     corrected: "Searched for “%{searched}” instead of “%{typed}”.",
+    partial: "No article has all these words. These come closest.",
     leftOut: "Searched without “%{word}”.",
   },
   recent: {

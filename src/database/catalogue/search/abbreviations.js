@@ -8,6 +8,8 @@ export const ABBREVIATIONS = `
 #g, #gang
 #w, #way
 #leiter, #adrig, #adr
+#c, #core, #conductor
+#reihig, #reihen, #rhg, #row
 #a, #amp, #amps, #ampere
 #v, #volt
 #w, #watt
@@ -62,6 +64,8 @@ braun, br, bn
 rot, rt
 grün, gn
 gelb, ge
+transparent, transp
+glänzend, glz, gl
 grün gelb, gelb grün, gn ge, ge gn
 anthrazit, anth, anthr
 silber, si
@@ -78,6 +82,19 @@ verschraubung, verschr
 abdeckung, -abd, abdeck
 steckdose, steckd, stkd, sd
 schuko, schutzkontakt
+kinderschutz, kindersicherung, berührungsschutz, kisi
+gerätedose, schalterdose
+abzweigdose, abzweigkasten, verteilerdose, verbindungsdose
+leerrohr, wellrohr, installationsrohr, isolierrohr
+hutschiene, tragschiene, din schiene
+phasenschiene, kammschiene
+stromstoßschalter, stromstoßrelais
+netzwerkkabel, datenkabel, lan kabel
+netzwerkdose, datendose, lan dose, uae
+glasfaser, lichtwellenleiter, lwl
+feuerwehr, fw
+prüfgerät, testgerät, tester
+sirene, signalgeber
 aufputz, ap
 unterputz, up
 feuchtraum, fr
@@ -99,7 +116,7 @@ brandmelderzentrale, brandmeldezentrale, bmz
 handfeuermelder, handmelder, druckknopfmelder, dkm, mcp
 vorschaltgerät, evg
 transformator, trafo
-netzteil, netzgerät
+netzteil, netzgerät, stromversorgung, spannungsversorgung, psu
 akku, batterie
 trommel, tr
 ring, ri, rg
@@ -107,6 +124,7 @@ ring, ri, rg
 black, blk, bk
 white, wht, wh
 grey, gray, gry, gy
+blue, blu
 brown, brn
 green, grn
 yellow, yel, ylw
@@ -124,6 +142,15 @@ consumer unit, fuse board, cu
 distribution board, db
 twin earth, t e
 socket, skt
+back box, pattress
+wall plate, faceplate, cover plate
+wire nut, wire connector
+cable tie, zip tie, tie wrap
+tamper resistant, tr
+weather resistant, wr
+arc fault, afci, afdd
+set screw, ss
+square, sq
 receptacle, outlet, recep, recpt, rcpt
 switch, sw
 switched, swd, sw
@@ -132,7 +159,7 @@ junction box, j box, jb
 steel wire armoured, armoured, armored, swa
 low smoke, lszh, lsoh, lsf
 weatherproof, wp
-liquid tight, sealtight, lt
+liquid tight, sealtight, lt, lfmc, lfnc
 rain tight, rt
 romex, nm b
 kcmil, mcm
@@ -153,6 +180,8 @@ manual call point, call point, mcp
 emergency, emerg, em
 shielded, screened, shld
 lamp, bulb
+isolator, disconnect, disconnector
+smoke alarm, smoke detector
 `;
 
 /** Texts often leave these out, so a query never insists on them. */

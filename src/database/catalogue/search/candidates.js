@@ -1,16 +1,31 @@
 import { readArticles } from "../articleRows.js";
 import { BAND_SIZE } from "../schema.js";
+import { backwards } from "../text/fold.js";
 import { endingsExpression, tierExpressions } from "./expression.js";
 import { closestFirst, judge } from "./rank.js";
 
 export const PAGE_SIZE = 50;
 const SHARE_OF_FIRST_PAGE = 20;
-const MOST_FETCHES = 8;
+// About three screens. Further sources are read when the list is scrolled.
+const MIN_HIT_COUNT = 20;
+const MAX_FETCH_COUNT = 8;
 
-const indexSource = (expression) => ({
-  selectIds: `SELECT rowid % ${BAND_SIZE} AS id FROM article_terms($wanted)`,
-  wanted: expression,
+const createIndexSource = (expression) => ({
+  selectIds: `SELECT rowid % ${BAND_SIZE} AS id FROM article_terms($expression)`,
+  params: { $expression: expression },
 });
+
+/** The compounds that end in the query's one word. The vocabulary spares the scan where there are none. */
+function createEndingsSource(query) {
+  const expression = endingsExpression(query);
+  if (!expression) return null;
+  const { selectIds, params } = createIndexSource(expression);
+  return {
+    selectIds: `${selectIds} WHERE EXISTS (
+      SELECT 1 FROM article_words WHERE backwards > $ending AND backwards <= $ending || char(0xfffd))`,
+    params: { ...params, $ending: backwards(query.words[0].tokens[0].key) },
+  };
+}
 
 /**
  * Where to look for hits, best first. Starts of numbers and ends of compounds each get a share of the first page,
@@ -18,11 +33,10 @@ const indexSource = (expression) => ({
  */
 export function sourcesOf(query, numberSource = null) {
   if (query.words.length === 0) return [];
-  const endings = endingsExpression(query);
-  const shares = [numberSource, endings && indexSource(endings)].filter(Boolean);
+  const shares = [numberSource, createEndingsSource(query)].filter(Boolean);
   return [
     ...shares.map((source) => ({ ...source, isShare: true })),
-    ...tierExpressions(query).map(indexSource),
+    ...tierExpressions(query).map(createIndexSource),
     ...(numberSource ? [numberSource] : []),
   ];
 }
@@ -32,25 +46,34 @@ function toHit(query, article, { costOf }) {
   return costOf ? { article, placesByWord: [], ...hit, cost: Math.min(costOf(article), hit?.cost ?? Infinity) } : hit;
 }
 
+const fetchCandidates = (db, { selectIds, params }, seenIds, limit) =>
+  readArticles(
+    db,
+    `SELECT DISTINCT id FROM (${selectIds}) WHERE id NOT IN (SELECT value FROM json_each($seen)) LIMIT ${limit}`,
+    { ...params, $seen: JSON.stringify(seenIds) },
+  );
+
 /** The next page of `hits`, closest first, and the `rest` to pass in for the page after it (null at the end). */
 export async function nextHits(db, query, rest) {
-  const [sources, seenIds, hits] = [[...rest.sources], new Set(rest.seenIds), []];
-  let missing = PAGE_SIZE;
+  const [seenIds, hits] = [[...rest.seenIds], []];
+  let { sources } = rest;
+  let hitCount = 0;
 
-  for (let fetches = 0; sources.length > 0 && missing > 0 && fetches < MOST_FETCHES; fetches += 1) {
-    const source = sources[0];
+  for (
+    let fetchCount = 0;
+    sources.length > 0 && hitCount < MIN_HIT_COUNT && fetchCount < MAX_FETCH_COUNT;
+    fetchCount += 1
+  ) {
+    const [source] = sources;
     const limit = source.isShare ? SHARE_OF_FIRST_PAGE : PAGE_SIZE;
-    const articles = await readArticles(
-      db,
-      `SELECT DISTINCT id FROM (${source.selectIds}) WHERE id NOT IN (SELECT value FROM json_each($seen)) LIMIT ${limit}`,
-      { $wanted: source.wanted, $seen: JSON.stringify([...seenIds]) },
-    );
+    const articles = await fetchCandidates(db, source, seenIds, limit);
     const found = articles.map((article) => toHit(query, article, source)).filter(Boolean);
-    for (const { id } of articles) seenIds.add(id);
+    seenIds.push(...articles.map(({ id }) => id));
     hits.push(...found);
-    if (!source.isShare) missing -= found.length;
-    if (source.isShare || articles.length < limit) sources.shift();
-    else if (missing < PAGE_SIZE / 2) break;
+    if (!source.isShare) hitCount += found.length;
+    // A share has the same `params` object as its full source, so both are exhausted together.
+    if (articles.length < limit) sources = sources.filter(({ params }) => params !== source.params);
+    else if (source.isShare) sources = sources.slice(1);
   }
   return { hits: closestFirst(query, hits), rest: sources.length > 0 ? { sources, seenIds } : null };
 }

@@ -1,51 +1,74 @@
 import { EDGE_LENGTH, endTerm, PIECE_LENGTH, startTerm, wholeTerm } from "../text/terms.js";
 import { TIER } from "./conditions.js";
 
+// A conjunction is an array of FTS5 expressions that must all match. Every term in it costs a scan of its row ids.
+
 // Keys hold only letters, digits and . / +, so nothing typed can close the quotes.
-const quoted = (term) => `"${term}"`;
+const quoteTerm = (term) => `"${term}"`;
 
-function combine(operator, operands) {
-  const distinct = [...new Set(operands)];
-  return distinct.length === 1 ? distinct[0] : `(${distinct.join(` ${operator} `)})`;
+const joinOperands = (operator, operands) =>
+  operands.length === 1 ? operands[0] : `(${operands.join(` ${operator} `)})`;
+
+const isSubset = (subset, superset) => subset.every((operand) => superset.includes(operand));
+
+/** The start, middle and end of `key` narrow the catalogue nearly as much as all of its pieces. */
+function selectPieces(key, endsToken) {
+  const getPiece = (start) => key.slice(start, start + PIECE_LENGTH);
+  const lastStart = key.length - PIECE_LENGTH;
+  const middle = lastStart > PIECE_LENGTH ? [getPiece((lastStart + 1) >> 1)] : [];
+  return [getPiece(0), ...middle, endsToken ? endTerm(key) : getPiece(lastStart)];
 }
 
-/** The first, middle and last four characters say nearly as much as all of them, and cost less. */
-function piecesOf(key) {
-  const last = key.length - PIECE_LENGTH;
-  const starts = last > PIECE_LENGTH ? [0, last >> 1, last] : [0, last];
-  return starts.map((start) => key.slice(start, start + PIECE_LENGTH));
+function selectTerms({ key, mayStartInside, mayEndInside }, tier) {
+  const endsToken = tier === TIER.finishedWords || !mayEndInside;
+  if (key.length < EDGE_LENGTH) return [endsToken ? wholeTerm(key) : startTerm(key)];
+  if (key.length === EDGE_LENGTH) return endsToken ? [startTerm(key), endTerm(key)] : [startTerm(key)];
+  const startsToken = !mayStartInside || (endsToken && /^\d/.test(key));
+  return [...(startsToken ? [startTerm(key)] : []), ...selectPieces(key, endsToken)];
 }
 
-function runExpression({ key, mayStartInside, mayEndInside }, tier) {
-  const isFinished = tier === TIER.finishedWords || !mayEndInside;
-  const all = (...terms) => combine("AND", terms.filter(Boolean).map(quoted));
+function compileRun(run, tier) {
+  const { key, mayStartInside, mayEndInside } = run;
+  const isEitherEdge = key.length === EDGE_LENGTH && mayStartInside && mayEndInside && tier > TIER.finishedWords;
+  if (isEitherEdge) return [joinOperands("OR", [startTerm(key), endTerm(key)].map(quoteTerm))];
+  return [...new Set(selectTerms(run, tier).map(quoteTerm))];
+}
 
-  if (key.length >= PIECE_LENGTH) {
-    const startsToken = !mayStartInside || (isFinished && /^\d/.test(key));
-    return all(startsToken && startTerm(key), ...piecesOf(key), isFinished && endTerm(key));
+/** Simplifies `a OR (a AND b)` to `a`, and `(a AND b) OR (a AND c)` to `a AND (b OR c)`. */
+function compileAlternatives(conjunctions) {
+  const branches = [];
+  for (const conjunction of [...conjunctions].sort((left, right) => left.length - right.length)) {
+    if (!branches.some((branch) => isSubset(branch, conjunction))) branches.push(conjunction);
   }
-  if (key.length < EDGE_LENGTH) return quoted(isFinished ? wholeTerm(key) : startTerm(key));
-  if (isFinished) return all(startTerm(key), endTerm(key));
-  return mayStartInside ? combine("OR", [all(startTerm(key)), all(endTerm(key))]) : all(startTerm(key));
+  if (branches.length === 1) return branches[0];
+  const common = branches[0].filter((operand) => branches.every((branch) => branch.includes(operand)));
+  const remainders = branches.map((branch) => branch.filter((operand) => !common.includes(operand)));
+  return [
+    ...common,
+    joinOperands(
+      "OR",
+      remainders.map((remainder) => joinOperands("AND", remainder)),
+    ),
+  ];
 }
 
-function expressionOf(condition, tier) {
-  const each = (conditions) => conditions.map((inner) => expressionOf(inner, tier));
-  if (condition.parts) return combine("AND", each(condition.parts));
-  if (condition.options) return combine("OR", each(condition.options.filter((option) => (option.tier ?? 0) <= tier)));
-  return runExpression(condition, tier);
+function compileCondition(condition, tier) {
+  const { parts, options } = condition;
+  if (parts) return [...new Set(parts.flatMap((part) => compileCondition(part, tier)))];
+  if (!options) return compileRun(condition, tier);
+  const enabled = options.filter((option) => (option.tier ?? 0) <= tier);
+  return compileAlternatives(enabled.map((option) => compileCondition(option, tier)));
 }
 
-/** One FTS5 expression for each tier that differs from the one before. Each finds all that the earlier ones find. */
+/** One FTS5 expression for each tier that differs from the one before. Each finds the hits of the earlier ones. */
 export function tierExpressions(query) {
   const everyWord = { parts: query.words.map((word) => word.condition) };
-  return [...new Set(Object.values(TIER).map((tier) => expressionOf(everyWord, tier)))];
+  return [...new Set(Object.values(TIER).map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
 }
 
 /** For a query of one word, the compounds that end in it. Null for any other query. */
 export function endingsExpression({ words }) {
   const [token, ...others] = words.flatMap((word) => word.tokens);
   if (others.length > 0 || token.kind !== "word" || token.key.length < PIECE_LENGTH) return null;
-  const terms = [...piecesOf(token.key), endTerm(token.key)];
-  return `${combine("AND", terms.map(quoted))} NOT ${quoted(startTerm(token.key))}`;
+  return `${joinOperands("AND", selectPieces(token.key, true).map(quoteTerm))} NOT ${quoteTerm(startTerm(token.key))}`;
 }

@@ -56,7 +56,7 @@ function judgePlace(wanted, spelling, from) {
   }
   if (tokens[first].isJoined || tokens[last + 1]?.kind === "times") cost += COST.partOfChunk;
   if (!isShown) cost += COST.notShown;
-  else if (isInAside(spelling, first)) cost += COST.aside;
+  else if (tokens[first].kind === "word" && isInAside(spelling, first)) cost += COST.aside;
   return { cost, places: [{ spelling, from, to, first, last }] };
 }
 

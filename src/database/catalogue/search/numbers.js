@@ -46,10 +46,10 @@ export function numberStartSource(typed) {
   if (key.length < SHORTEST_NUMBER_PART || !/\d/.test(key)) return null;
   const startingWith = (start) =>
     `SELECT doc AS id FROM article_number_list WHERE term >= ${start} AND term <= ${start} || char(0xfffd)`;
-  const starts = /^\d/.test(key) ? ["$wanted", "'0' || $wanted", "'00' || $wanted"] : ["$wanted"];
+  const starts = /^\d/.test(key) ? ["$key", "'0' || $key", "'00' || $key"] : ["$key"];
   return {
     selectIds: starts.map(startingWith).join(" UNION ALL "),
-    wanted: key,
+    params: { $key: key },
     // A few digits are more often a size than the start of a number.
     costOf: (article) => (key.length > 4 ? 1 : 2.2) + (numberKey(article.articleNo).includes(key) ? 0 : 0.5),
   };

@@ -106,6 +106,15 @@ export function readingsOf(tokens, isBeingTyped) {
   const readings = [run(tokens, { isBeingTyped, ...(isAmount && { mayStartInside: false }) })];
 
   readings.push(...otherForms(key, isBeingTyped), ...otherDimensions(tokens));
+  // In "n3euedp" for N3EU-EDP, the "ue" is no umlaut.
+  if (tokens.length > 1 && tokens.some((token) => token.literal !== token.key)) {
+    readings.push(
+      run(
+        tokens.map((token) => ({ ...token, key: token.literal })),
+        { isBeingTyped },
+      ),
+    );
+  }
   if (hasUnit) readings.push(...otherUnits(tokens));
   if (tokens.length === 1 && tokens[0].kind === "word") {
     readings.push(...uninflected(key), ...abbreviatedCompounds(key, isBeingTyped));

@@ -6,9 +6,11 @@ import { match } from "./match.js";
 import { findByNumber, numberStartSource } from "./numbers.js";
 import { parseQuery } from "./query.js";
 import { judge } from "./rank.js";
-import { repairsOf } from "./repairs.js";
+import { generateRepairs } from "./repairs.js";
 
 export const MAX_QUERY_LENGTH = 120;
+
+const NO_REPAIR = { corrections: [], leftOut: [], isPartial: false };
 
 const toResult = ({ article, placesByWord }) => ({
   ...article,
@@ -34,39 +36,72 @@ async function firstHits(db, query, { ownArticles, exact = [], numberSource }) {
     .filter(Boolean);
   const leading = [...exactHits, ...ownHits];
   const seenIds = leading.map((hit) => hit.article.id);
-  const { hits, rest } = await nextHits(db, query, { sources: sourcesOf(query, numberSource), seenIds });
-  return { hits: [...leading, ...hits], rest };
+  const sources = query.sources ?? sourcesOf(query, numberSource);
+  const { hits, rest } = await nextHits(db, query, { sources, seenIds });
+  return { query, hits: [...leading, ...hits], rest };
 }
 
-async function firstPage(db, typed, ownArticles) {
+/** Returns a `{ query, hits, rest }` for the typed query, or else for each query of the first repair that has hits. */
+async function findResultSets(db, typed, ownArticles) {
   const query = parseQuery(typed);
   const exact = await findByNumber(db, typed);
   const asTyped = await firstHits(db, query, { ownArticles, exact, numberSource: numberStartSource(typed) });
-  if (asTyped.hits.length > 0) return { query, ...asTyped };
+  if (asTyped.hits.length > 0) return [asTyped];
 
-  for await (const repaired of repairsOf(db, query)) {
-    const found = await firstHits(db, repaired, { ownArticles });
-    if (found.hits.length > 0) return { query: repaired, ...found };
+  for await (const repairedQueries of generateRepairs(db, query)) {
+    const attempts = await Promise.all(repairedQueries.map((repaired) => firstHits(db, repaired, { ownArticles })));
+    const resultSets = attempts.filter(({ hits }) => hits.length > 0);
+    // Fewer hits mean that the more specific words were kept.
+    if (resultSets.length > 0) return resultSets.sort((left, right) => left.hits.length - right.hits.length);
   }
-  return { query, ...asTyped };
+  return [asTyped];
 }
 
-// Each page is one turn at the database, so it waits for at most one page of a download.
-const toPage = (db, query, { hits, rest }) => ({
-  articles: hits.map(toResult),
-  more: rest && (async () => toPage(db, query, await db.transaction((tx) => nextHits(tx, query, rest)))),
-});
+const continueResultSets = (db, resultSets) =>
+  Promise.all(resultSets.map(async ({ query, rest }) => ({ query, ...(await nextHits(db, query, rest)) })));
+
+/** Takes one hit from each result set in turn, and skips repeats and the articles in `shownIds`. */
+function interleaveHits(resultSets, shownIds) {
+  const hitsById = new Map();
+  const maxHitCount = Math.max(...resultSets.map(({ hits }) => hits.length));
+  for (let index = 0; index < maxHitCount; index += 1) {
+    for (const { hits } of resultSets) {
+      const id = hits[index]?.article.id;
+      if (id !== undefined && !shownIds.has(id) && !hitsById.has(id)) hitsById.set(id, hits[index]);
+    }
+  }
+  return [...hitsById.values()];
+}
+
+function toPage(db, resultSets, shownIds = new Set()) {
+  const articles = interleaveHits(resultSets, shownIds).map(toResult);
+  const unfinished = resultSets.filter(({ rest }) => rest).map(({ query, rest }) => ({ query, rest }));
+
+  // Each page is one turn at the database, so it waits for at most one page of a download.
+  async function fetchNextPage() {
+    const continued = await db.transaction((tx) => continueResultSets(tx, unfinished));
+    return toPage(db, continued, new Set([...shownIds, ...articles.map(({ id }) => id)]));
+  }
+  return { articles, more: unfinished.length > 0 ? fetchNextPage : null };
+}
+
+/** What the technician is told about a repair. Result sets that omit different words make the answer `isPartial`. */
+function describeRepair(resultSets) {
+  const [{ query, hits }] = resultSets;
+  if (hits.length === 0) return NO_REPAIR;
+  if (resultSets.length > 1) return { ...NO_REPAIR, isPartial: true };
+  return { ...NO_REPAIR, corrections: correctionsIn(query, hits[0]), leftOut: query.leftOut ?? [] };
+}
 
 /**
  * Finds articles for what was typed: exact numbers, then `ownArticles` in their order, then the closest texts.
  *
- * Gives `{ articles, more, corrections, leftOut }`. Each article has the `matches` of its text as `[start, end]`
- * pairs. `more` fetches the next page, and is null on the last.
+ * Gives `{ articles, more, corrections, leftOut, isPartial }`. Each article has the `matches` of its text as
+ * `[start, end]` pairs. `more` fetches the next page, and is null on the last.
  */
 export async function search(db, text, ownArticles) {
   const typed = text.slice(0, MAX_QUERY_LENGTH);
-  if (tokenize(typed).length === 0) return { articles: [], more: null, corrections: [], leftOut: [] };
-  const { query, ...found } = await db.transaction((tx) => firstPage(tx, typed, ownArticles));
-  const corrections = found.hits.length > 0 ? correctionsIn(query, found.hits[0]) : [];
-  return { ...toPage(db, query, found), corrections, leftOut: query.leftOut ?? [] };
+  if (tokenize(typed).length === 0) return { articles: [], more: null, ...NO_REPAIR };
+  const resultSets = await db.transaction((tx) => findResultSets(tx, typed, ownArticles));
+  return { ...toPage(db, resultSets), ...describeRepair(resultSets) };
 }

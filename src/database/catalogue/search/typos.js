@@ -1,3 +1,4 @@
+import { foldUmlauts } from "../text/fold.js";
 import { wordForms } from "./wordings.js";
 import { knownEndings, knownStarts } from "./vocabulary.js";
 
@@ -34,7 +35,9 @@ function endsInLongForm(edit, word) {
 /** The words of the catalogue and of the abbreviation table that a word of letters may be a slip for. */
 export async function correctionsOf(db, word) {
   if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD) return [];
-  const edits = oneEditFrom(word);
-  const finished = [...edits.filter((edit) => endsInLongForm(edit, word)), ...(await knownEndings(db, edits))];
+  // Umlauts are folded after the edit, because a typo can create or break an "ae", "oe" or "ue".
+  const edits = oneEditFrom(word).map(foldUmlauts);
+  const key = foldUmlauts(word);
+  const finished = [...edits.filter((edit) => endsInLongForm(edit, key)), ...(await knownEndings(db, edits))];
   return [...new Set([...finished, ...(await knownStarts(db, edits))])].slice(0, MOST_CORRECTIONS);
 }

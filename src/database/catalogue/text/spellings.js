@@ -37,5 +37,6 @@ export const spellingsOf = (article) => [
   ...spellingsOfField(article.text, true),
   ...spellingsOfField(article.keywords, false),
   ...spellingsOfField(article.manufacturerNo, false),
-  ...spellingsOfField(article.articleNo, false),
+  // An article number of digits alone is in `article_numbers` only: parts of it would match sizes by chance.
+  ...(/\D/.test(article.articleNo) ? spellingsOfField(article.articleNo, false) : []),
 ];
