@@ -3,6 +3,7 @@ import Pill from "@/components/ui/Pill";
 import Text from "@/components/ui/Text";
 import { useWording } from "@/contexts/WordingContext";
 import AddRow from "./AddRow";
+import { formatArticleFacts } from "./formatArticleFacts";
 import MatchedText from "./MatchedText";
 
 const OFTEN = 3;
@@ -13,16 +14,15 @@ function reasonFor({ uses = 0, isFavourite }, t) {
   return isFavourite ? { icon: "star", label: t("material.favourite") } : null;
 }
 
-function ArticleRow({ article, amount, showsSupplier, onPick }) {
+function ArticleRow({ article, amount, summary, onPick }) {
   const { t, format } = useWording();
-  const details = [article.articleNo, t("material.perUnit", { unit: format.unit(article.unit) })];
   const pill = amount ? { tone: "good", icon: "check", label: amount } : article.matches && reasonFor(article, t);
 
   return (
     <AddRow onPress={() => onPick(article)}>
       <MatchedText text={article.text} matches={article.matches} />
       <Text variant={article.isExact ? "label" : "small"} color="muted">
-        {(showsSupplier ? [...details, article.supplierName] : details).join(" · ")}
+        {formatArticleFacts(article, summary, { t, format })}
       </Text>
       {pill ? <Pill {...pill} /> : null}
     </AddRow>

@@ -1,6 +1,5 @@
 import { useDeferredValue, useEffect, useRef, useState } from "react";
-import { Keyboard } from "react-native";
-import Column from "@/components/ui/Column";
+import { Keyboard, View } from "react-native";
 import { goBack } from "@/components/ui/goBack";
 import Loaded from "@/components/ui/Loaded";
 import Screen from "@/components/ui/Screen";
@@ -71,7 +70,7 @@ export default function MaterialPicker({ subtitle, lines, describeAmount, onAdd,
       onBack={stepBack}
       mainAction={{ label: t("common.done"), onPress: () => onDone() }}
       pinned={
-        <Column className="px-4 pb-2 pt-4">
+        <View className="pb-2">
           <SearchField
             ref={field}
             label={t("material.search.label")}
@@ -81,7 +80,7 @@ export default function MaterialPicker({ subtitle, lines, describeAmount, onAdd,
             selectTextOnFocus
             onSubmitEditing={({ nativeEvent }) => openScanned(nativeEvent.text).catch(showProblem)}
           />
-        </Column>
+        </View>
       }
     >
       <Loaded query={summary}>

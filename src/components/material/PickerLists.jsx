@@ -36,7 +36,7 @@ function PickerLists({ text, summary, browsing, onBrowse, lines, describeAmount,
     header: progress,
     footer: <Button label={t("material.typeIn.open")} onPress={() => onTypeIn(text.trim())} />,
     renderItem: (article) => (
-      <ArticleRow article={article} amount={amountOf(article)} showsSupplier={showsSupplier} onPick={onPickArticle} />
+      <ArticleRow article={article} amount={amountOf(article)} summary={summary} onPick={onPickArticle} />
     ),
   };
   if (!summary.hasArticles) return <CatalogueMissing list={list} />;

@@ -22,6 +22,8 @@ function useArticlePages(key, readFirstPage, options) {
 export const useArticleSearch = (text) =>
   useArticlePages(["articleSearch", text], async (catalogue) => ({ ...(await catalogue.search(text)), text }), {
     placeholderData: keepPreviousData,
+    // Every keystroke is a query of its own, so cached ones would pile up.
+    gcTime: 0,
   });
 
 /** The `groups` under a group and its own `articles`. With null, the main groups. */
