@@ -52,6 +52,7 @@ test("an order's CSV sums its articles, in the company's format and with no form
   const { api, phone, assignJob } = await openNewDesk(t, server);
   const lines = [CABLE, { text: "=clips", quantity: "3", unit: "pack" }, { ...CABLE, quantity: "0.5" }];
   const order = await sendOrder(phone, { jobId: (await assignJob()).id, lines });
+  await api.put("/office/export-format", { separator: "semicolon", decimalMark: "comma" });
   const { content } = await api.get(`/office/orders/${order.id}/csv`);
   assert.deepEqual(content.split("\r\n"), [
     "\ufeffsupplier;article_number;text;quantity;unit;needed_by;deliver_to;job_number",

@@ -1,7 +1,7 @@
 import { unzipSync } from "fflate";
 import Papa from "papaparse";
 
-export const parseCsv = (text, delimiter = ";") =>
+export const parseCsv = (text, delimiter = ",") =>
   Papa.parse(text, { delimiter, header: true, skipEmptyLines: true }).data;
 
 /** An export's zip: its `files` by name, and the `text` or `rows` of one CSV file. */

@@ -1,11 +1,23 @@
-const STARTING_FORMAT = { separator: "semicolon", decimalMark: "comma" };
+const EXCEL_FORMATS_BY_LANGUAGE = {
+  de: { separator: "semicolon", decimalMark: "comma" },
+  en: { separator: "comma", decimalMark: "point" },
+};
+
+/** Uses the invitation language of the company's first user, so that later team changes do not affect it. */
+async function findDefaultFormat(db, companyId) {
+  const { language } = await db.get(
+    "SELECT language FROM users WHERE company_id = $1 ORDER BY created_at, id LIMIT 1",
+    [companyId],
+  );
+  return EXCEL_FORMATS_BY_LANGUAGE[language];
+}
 
 export async function findCsvFormat(db, companyId) {
   const chosen = await db.get(
     "SELECT separator, decimal_mark FROM office_settings WHERE company_id = $1 AND separator IS NOT NULL",
     [companyId],
   );
-  return chosen ?? STARTING_FORMAT;
+  return chosen ?? findDefaultFormat(db, companyId);
 }
 
 export const saveCsvFormat = (db, companyId, { separator, decimalMark }) =>

@@ -1,7 +1,7 @@
 import { IS_UNLOCKED, selectJobPage } from "../jobs/lists.js";
 import { findLateEntries } from "./lateEntries.js";
 
-const NEEDS = [
+export const ATTENTION_CONDITIONS = [
   "site_id IS NULL",
   `${IS_UNLOCKED} AND EXISTS (SELECT FROM material_lines WHERE job_id = jobs.id AND price IS NULL)`,
   "id = ANY (ARRAY(SELECT job_id FROM late_entries WHERE company_id = $1 AND resolved_at IS NULL))",
@@ -9,7 +9,7 @@ const NEEDS = [
 
 /** The jobs that need the office, oldest first, each with its unpriced lines and open late entries. */
 export async function listAttention(db, companyId, { after }) {
-  const { items: jobs, next } = await selectJobPage(db, companyId, { anyOf: NEEDS, after });
+  const { items: jobs, next } = await selectJobPage(db, companyId, { anyOf: ATTENTION_CONDITIONS, after });
   const ids = jobs.map((job) => job.id);
   const lines = await db.all(
     `SELECT line.id, line.job_id, line.material_id, line.text, line.quantity, line.unit

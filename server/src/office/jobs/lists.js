@@ -1,3 +1,4 @@
+import { containsWords } from "../../masterData/lists.js";
 import { selectPage } from "../pages.js";
 
 export const IS_UNLOCKED = "status NOT IN ('exported', 'invoiced')";
@@ -34,12 +35,19 @@ const UNPRICED_COUNT =
 export const selectJobPage = (db, companyId, list) =>
   selectPage(db, companyId, { table: "jobs", keys: ["planned_date", "number"], select: jobSummaries(), ...list });
 
-export function listJobs(db, companyId, { status, assignedUserId, after }) {
-  const params = [];
-  const equals = (column, value) => (value ? `${column} = $${params.push(value) + 1}` : "true");
-  const hasStatus = status === "unlocked" ? IS_UNLOCKED : equals("status", status);
-  const anyOf = [`${hasStatus} AND ${equals("assigned_user_id", assignedUserId)}`];
-  return selectJobPage(db, companyId, { anyOf, params, descending: true, after });
+const SEARCH_TEXT = `fold_text(concat_ws(' ', jobs.number, jobs.title, jobs.typed_customer_name, jobs.typed_address,
+  (SELECT concat_ws(' ', number, name) FROM customers WHERE id = jobs.customer_id),
+  (SELECT concat_ws(' ', label, address_text) FROM sites WHERE id = jobs.site_id)))`;
+
+export function listJobs(db, companyId, { status, assignedUserId, search, after }) {
+  const params = [companyId];
+  const equals = (column, value) => (value ? `${column} = $${params.push(value)}` : "true");
+  const condition = [
+    status === "unlocked" ? IS_UNLOCKED : equals("status", status),
+    equals("assigned_user_id", assignedUserId),
+    containsWords(SEARCH_TEXT, search, params),
+  ].join(" AND ");
+  return selectJobPage(db, companyId, { anyOf: [condition], params: params.slice(1), descending: true, after });
 }
 
 export const listExportQueue = (db, companyId, { after }) =>

@@ -1,4 +1,4 @@
-import { flag, id } from "@voltdocket/domain/fields";
+import { flag, id, optionalText } from "@voltdocket/domain/fields";
 import { JOB_STATUSES } from "@voltdocket/domain/jobs";
 import { jobChangeSchema, jobIdsSchema, jobPlanSchema } from "@voltdocket/domain/office";
 import { z } from "zod";
@@ -12,6 +12,7 @@ const described = (summary, inputs) => ({ schema: { summary, tags: ["Office jobs
 const jobFilter = pageQuery.extend({
   status: z.enum([...JOB_STATUSES, "unlocked"]).optional(),
   assignedUserId: id.optional(),
+  search: optionalText(200),
 });
 
 export async function jobRoutes(app) {
