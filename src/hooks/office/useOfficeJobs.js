@@ -23,6 +23,8 @@ export const useAttentionList = () => useOfficeList("/office/attention");
 
 export const useActiveSites = (search) => useOfficeList("/office/sites", { search, active: true, limit: 10 });
 
+export const useSite = (siteId) => useOfficeQuery(`/office/sites/${siteId}`, undefined, { enabled: Boolean(siteId) });
+
 /** Only what differs is sent, so a technician's edit of another field stays. */
 const differences = (plan, job) =>
   Object.fromEntries(Object.entries(plan).filter(([field, value]) => value !== job[field]));

@@ -21,6 +21,20 @@ export default {
       release: "Kunden und Katalog kommen erst mit Ihrer Freigabe an.",
     },
   },
+  offline: "Offline, nicht aktuell",
+  overview: {
+    tiles: {
+      attentionJobCount: { one: "Auftrag zu klären", other: "Aufträge zu klären" },
+      sentOrderCount: { one: "Offene Bestellung", other: "Offene Bestellungen" },
+      completedJobCount: { one: "Auftrag zum Export", other: "Aufträge zum Export" },
+      exportedJobCount: { one: "Auftrag abzurechnen", other: "Aufträge abzurechnen" },
+    },
+    waiting: "%{number} offen",
+    unreleased: "Einige Ihrer Änderungen sind noch nicht auf den Handys.",
+    openRelease: "Zur Freigabe",
+    inProgress: "Laufende Aufträge",
+    noneInProgress: "Ein Auftrag steht hier vom ersten Eintrag bis zur Unterschrift.",
+  },
   unlicensed: {
     jobs: "Zugewiesene Aufträge kommen erst mit Testphase oder Lizenz auf den Handys an.",
     export: "Der Export ist erst mit Testphase oder Lizenz möglich.",
@@ -65,7 +79,13 @@ export default {
       other: "%{count} Zeilen ohne Verkaufspreis fehlen darin.",
     },
   },
-  link: { title: "Kunden zuordnen", typed: "Vor Ort eingetippt", save: "Zuordnen", saved: "Kunde zugeordnet" },
+  link: {
+    addCustomer: "Als neuen Kunden anlegen",
+    title: "Kunden zuordnen",
+    typed: "Vor Ort eingetippt",
+    save: "Zuordnen",
+    saved: "Kunde zugeordnet",
+  },
   attention: {
     none: "Nichts zu klären",
     noneHint:
@@ -103,6 +123,8 @@ export default {
     queue: "Aufträge mit Unterschrift",
     all: "Alle, die bereit sind",
     chosen: { zero: "Aufträge exportieren", one: "1 Auftrag exportieren", other: "%{count} Aufträge exportieren" },
+    openJob: "Auftrag öffnen",
+    openNamedJob: "Auftrag öffnen: %{number}",
     thisJob: "Auftrag exportieren",
     none: "Nichts zu exportieren",
     noneHint: "Ein Auftrag erscheint hier, sobald sein Bericht unterschrieben ist.",

@@ -38,7 +38,7 @@ export default {
     code: "Die Nummern seiner Aufträge beginnen mit %{code}",
     lastSync: "Letzter Abgleich %{when}",
     neverSynced: "Noch kein Abgleich",
-    current: "Hat die neueste Freigabe, Version %{version}",
+    current: "Aktuell, Version %{version}",
     behind: "Hat Version %{version} von %{newest}",
     empty: "Hat noch keine Freigabe",
     signedOut: "Abgemeldet",

@@ -38,7 +38,7 @@ export default {
     code: "Its job numbers start with %{code}",
     lastSync: "Last sync %{when}",
     neverSynced: "No sync yet",
-    current: "Has the newest release, version %{version}",
+    current: "Up to date, version %{version}",
     behind: "Has version %{version} of %{newest}",
     empty: "Has no release yet",
     signedOut: "Signed out",

@@ -30,7 +30,11 @@ export default function LinkCustomerForm({ job }) {
         label={t("office.link.typed")}
         value={job.typedAddress && `${job.typedCustomerName}\n${job.typedAddress}`}
       />
-      <SiteField form={form} />
+      <SiteField
+        form={form}
+        addLabel={t("office.link.addCustomer")}
+        newCustomer={{ name: job.typedCustomerName, addressText: job.typedAddress }}
+      />
     </FormScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
 import DirectoryRow from "@/components/office/directory/DirectoryRow";
 import EmptyState from "@/components/ui/EmptyState";
 import List from "@/components/ui/List";
@@ -36,12 +35,10 @@ export default function CustomerList() {
         { label: t("directory.customers.import"), onPress: () => router.navigate("/office/customers/import") },
       ]}
     >
-      <View className="px-4 pt-4">
-        <SearchField label={t("directory.customers.search")} value={search} onChangeText={setSearch} />
-      </View>
       <List
         divided
         query={customers}
+        header={<SearchField label={t("directory.customers.search")} value={search} onChangeText={setSearch} />}
         renderItem={(customer) => (
           <DirectoryRow entry={customer} detail={detailOf(customer)} route={customerRoute(customer.id)} />
         )}

@@ -11,14 +11,16 @@ import CustomerFields from "./CustomerFields";
 import { customerRoute } from "./customerRoutes";
 import SiteFields from "./SiteFields";
 
-export default function NewCustomerForm() {
+/** `returnTo` is the path of a form that needs a site. It receives the new one as its `addedSiteId` parameter. */
+export default function NewCustomerForm({ initialValues, returnTo }) {
   const { t } = useWording();
   const device = useDevice();
   const act = useOfficeAction();
   // With the same ids for all attempts, trying again finishes what a lost connection left half done.
   const [{ customerId, siteId }] = useState(() => ({ customerId: device.randomId(), siteId: device.randomId() }));
-  const defaultValues = { label: t("directory.sites.firstLabel") };
-  const form = useDraftForm({ schema: newCustomerSchema, defaultValues, draftKey: customerRoute(NEW) });
+  const defaultValues = { ...initialValues, label: t("directory.sites.firstLabel") };
+  const draftKey = `${returnTo ?? ""}${customerRoute(NEW)}`;
+  const form = useDraftForm({ schema: newCustomerSchema, defaultValues, draftKey });
 
   async function save({ label, addressText, ...customer }) {
     const addBoth = async (api) => {
@@ -26,7 +28,8 @@ export default function NewCustomerForm() {
       await api.put(`/office/sites/${siteId}`, { customerId, label, addressText });
     };
     await act(addBoth, { message: t("directory.saved") });
-    router.replace(customerRoute(customerId));
+    if (returnTo) router.dismissTo({ pathname: returnTo, params: { addedSiteId: siteId } });
+    else router.replace(customerRoute(customerId));
   }
 
   return (

@@ -1,5 +1,6 @@
 import { JOB_STATUSES } from "@voltdocket/domain/jobs";
 import { View } from "react-native";
+import SearchField from "@/components/ui/SearchField";
 import Select from "@/components/ui/Select";
 import Text from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
@@ -20,7 +21,14 @@ export default function JobFilters({ filter, onChange }) {
   const { t } = useWording();
   const team = useTeam().data ?? [];
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap items-end gap-3">
+      <View className="shrink grow-[2] basis-80">
+        <SearchField
+          label={t("jobs.search")}
+          value={filter.search}
+          onChangeText={(search) => onChange({ ...filter, search })}
+        />
+      </View>
       <Filter
         label={t("office.jobs.person")}
         anyLabel={t("office.jobs.everyone")}

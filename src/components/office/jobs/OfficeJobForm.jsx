@@ -63,7 +63,7 @@ export default function OfficeJobForm({ job, team }) {
     >
       <UnlicensedBanner message={t("office.unlicensed.jobs")} />
       <TextField name="title" label={t("jobs.form.title")} placeholder={t("jobs.form.titleExample")} />
-      {!isTypedIn && <SiteField form={form} />}
+      {!isTypedIn && <SiteField form={form} addLabel={t("office.form.addCustomer")} />}
       <ChoiceField
         name="assignedUserId"
         label={t("office.jobs.assignedTo")}

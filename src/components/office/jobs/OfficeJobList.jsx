@@ -11,9 +11,11 @@ import OfficeJobCard from "./OfficeJobCard";
 import { jobRoute } from "./officeRoutes";
 import UnlicensedBanner from "./UnlicensedBanner";
 
+const NO_FILTER = { search: "" };
+
 export default function OfficeJobList() {
   const { t } = useWording();
-  const [filter, setFilter] = useState({});
+  const [filter, setFilter] = useState(NO_FILTER);
   const jobs = useOfficeJobs(filter);
 
   return (
@@ -33,11 +35,11 @@ export default function OfficeJobList() {
           </>
         }
         empty={
-          filter.status || filter.assignedUserId ? (
+          filter.search || filter.status || filter.assignedUserId ? (
             <EmptyState
               icon="magnify"
               title={t("jobs.noMatch")}
-              action={{ label: t("jobs.showAll"), onPress: () => setFilter({}) }}
+              action={{ label: t("jobs.showAll"), onPress: () => setFilter(NO_FILTER) }}
             />
           ) : (
             <EmptyState icon="briefcase-outline" title={t("jobs.empty.title")} message={t("office.jobs.emptyHint")} />

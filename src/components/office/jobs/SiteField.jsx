@@ -1,9 +1,10 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useLocalSearchParams, usePathname } from "expo-router";
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import Field from "@/components/form/Field";
 import { placeOf } from "@/components/jobs/placeOf";
+import { customerRoute } from "@/components/office/customers/customerRoutes";
 import Button from "@/components/ui/Button";
 import Loaded from "@/components/ui/Loaded";
 import Row from "@/components/ui/Row";
@@ -12,7 +13,7 @@ import SearchField from "@/components/ui/SearchField";
 import Text from "@/components/ui/Text";
 import ValueButton from "@/components/ui/ValueButton";
 import { useWording } from "@/contexts/WordingContext";
-import { useActiveSites } from "@/hooks/office/useOfficeJobs";
+import { useActiveSites, useSite } from "@/hooks/office/useOfficeJobs";
 import { NEW } from "@/utils/routes";
 
 const SHOWN = 4;
@@ -23,7 +24,22 @@ const placeOfSite = (site) => ({
   siteAddress: site.addressText,
 });
 
-function SiteChoices({ onChoose }) {
+function selectSite(setValue, site) {
+  setValue("place", placeOfSite(site));
+  setValue("siteId", site.id, { shouldValidate: true });
+}
+
+/** Selects the site that the new-customer form returns in the `addedSiteId` parameter. */
+function useAddedSite({ setValue }) {
+  const { data: addedSite } = useSite(useLocalSearchParams().addedSiteId);
+  useEffect(() => {
+    if (!addedSite) return;
+    selectSite(setValue, addedSite);
+    router.setParams({ addedSiteId: "" });
+  }, [addedSite, setValue]);
+}
+
+function SiteChoices({ addAction, onChoose }) {
   const { t } = useWording();
   const [search, setSearch] = useState("");
   const sites = useActiveSites(search);
@@ -47,17 +63,12 @@ function SiteChoices({ onChoose }) {
             {found.length === 0 && (
               <Text color="muted">{t(search ? "jobs.form.noSiteFound" : "office.form.noCustomers")}</Text>
             )}
-            {found.length > SHOWN ? (
+            {found.length > SHOWN && (
               <Text variant="small" color="muted">
                 {t("jobs.form.moreSites")}
               </Text>
-            ) : (
-              <Button
-                icon="plus"
-                label={t("office.form.addCustomer")}
-                onPress={() => router.push(`/office/customers/${NEW}`)}
-              />
             )}
+            <Button icon="plus" {...addAction} />
           </>
         )}
       </Loaded>
@@ -65,11 +76,17 @@ function SiteChoices({ onChoose }) {
   );
 }
 
-/** Chooses among the office's sites, released or not. The form keeps the site's names in `place`. */
-export default function SiteField({ form }) {
+/**
+ * Chooses among the office's sites, released or not. The form keeps the site's names in `place`.
+ * The `addLabel` button opens the new-customer form, prefilled with `newCustomer`.
+ */
+export default function SiteField({ form, addLabel, newCustomer }) {
   const { t } = useWording();
+  const returnTo = usePathname();
   const place = useWatch({ control: form.control, name: "place" });
   const label = t("jobs.form.site");
+  const addCustomer = () => router.push({ pathname: customerRoute(NEW), params: { ...newCustomer, returnTo } });
+  useAddedSite(form);
 
   return (
     <Field name="siteId" label={label}>
@@ -83,10 +100,8 @@ export default function SiteField({ form }) {
           />
         ) : (
           <SiteChoices
-            onChoose={(site) => {
-              form.setValue("place", placeOfSite(site));
-              onChange(site.id);
-            }}
+            addAction={{ label: addLabel, onPress: addCustomer }}
+            onChoose={(site) => selectSite(form.setValue, site)}
           />
         )
       }

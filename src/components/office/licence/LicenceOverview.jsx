@@ -6,6 +6,7 @@ import Text from "@/components/ui/Text";
 import { useAccount } from "@/contexts/AccountContext";
 import { useWording } from "@/contexts/WordingContext";
 import { useStartTrial } from "@/hooks/account/useStartTrial";
+import { useLicencePolling } from "@/hooks/office/useLicencePolling";
 import { useLicence } from "@/hooks/useLicence";
 import LicenceState from "./LicenceState";
 import WithoutLicence from "./WithoutLicence";
@@ -15,6 +16,7 @@ export default function LicenceOverview() {
   const { session, serverAddress } = useAccount();
   const licence = useLicence();
   const startTrial = useStartTrial();
+  useLicencePolling();
   const mayTry = licence.state === "unlicensed" && !licence.trialEndsAt;
 
   return (

@@ -9,8 +9,15 @@ import RowCard from "@/components/ui/RowCard";
 import { useWording } from "@/contexts/WordingContext";
 import { useChecklist } from "@/hooks/office/useChecklist";
 
-// Each step is done in the office section of the same name.
-const STEPS = ["company", "customers", "catalogue", "team", "licence", "release"];
+const STEP_ROUTES = {
+  company: "/office/company/details",
+  customers: "/office/customers",
+  catalogue: "/office/catalogue",
+  team: "/office/team",
+  licence: "/office/licence",
+  release: "/office/release",
+};
+const STEPS = Object.keys(STEP_ROUTES);
 
 export default function SetupChecklist({ whenDone = null }) {
   const { t } = useWording();
@@ -44,7 +51,7 @@ export default function SetupChecklist({ whenDone = null }) {
             key={step}
             title={t(`office.setup.steps.${step}`)}
             detail={t(`office.setup.hints.${step}`)}
-            onPress={() => router.navigate(`/office/${step}`)}
+            onPress={() => router.navigate(STEP_ROUTES[step])}
           />
         ),
       )}

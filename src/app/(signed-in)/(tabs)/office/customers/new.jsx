@@ -1,1 +1,7 @@
-export { default } from "@/components/office/customers/NewCustomerForm";
+import { useLocalSearchParams } from "expo-router";
+import NewCustomerForm from "@/components/office/customers/NewCustomerForm";
+
+export default function NewCustomerRoute() {
+  const { name, addressText, returnTo } = useLocalSearchParams();
+  return <NewCustomerForm initialValues={{ name, addressText }} returnTo={returnTo} />;
+}

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import SiteForm from "@/components/office/customers/SiteForm";
+import { useOfficeQuery } from "@/hooks/useOffice";
 
 export default function NewSiteRoute() {
   const { customerId } = useLocalSearchParams();
-  return <SiteForm site={{ customerId }} />;
+  const { data: customer } = useOfficeQuery(`/office/customers/${customerId}`);
+  return <SiteForm site={{ customerId, customerName: customer?.name }} />;
 }
