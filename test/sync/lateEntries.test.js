@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, before, test } from "node:test";
-import { addLine, addTime, at } from "../support/fieldWork.js";
+import { addLine, addTime, at, signJob } from "../support/fieldWork.js";
 import { startTestServer } from "../support/server.js";
 import { dropResponse, interceptSync, listProblems } from "./support/phoneState.js";
 import { createScenario } from "./support/scenario.js";
@@ -88,6 +89,23 @@ test("a timer started on an exported job can be stopped, and the office gets its
     (await listLateEntries()).map((entry) => entry.payload.minutes),
     [30],
   );
+});
+
+test("a former assignee's late stop of a timer that another phone stopped does not leave it running", async (t) => {
+  const { phone, office, company, assignJob, addPhone, updateJob } = await createScenario(t, server);
+  const job = await assignJob();
+  const timer = await addTime(phone, job, "08:00", null);
+  await phone.syncFully();
+  const otherPhone = await addPhone();
+  await phone.edit("timeEntry", timer.id, { end: at("09:00") });
+  await signJob(phone, job.id);
+  await phone.syncFully();
+  await updateJob(job, { assignedUserId: company.office.id });
+  await office.post("/office/exports", { id: randomUUID(), jobIds: [job.id] });
+
+  await otherPhone.edit("timeEntry", timer.id, { end: at("10:00") });
+  await otherPhone.syncFully();
+  assert.equal((await otherPhone.records.get("timeEntry", timer.id)).end, at("09:00"));
 });
 
 test("the phone rejects writes once it has pulled the export", async (t) => {

@@ -25,10 +25,12 @@ function refusalOfAccess({ entity, fields }, before, jobId, { latest, membership
   return memberships.has(jobId) ? null : refuse(new Problem("notYourJob"));
 }
 
-function keepAsLateEntry({ entity, recordId, fields }, stored, jobId, now) {
+/** The result includes the `current` record or tombstone, since a former assignee no longer pulls it. */
+function keepAsLateEntry({ entity, recordId, fields }, current, jobId, now) {
+  const stored = isLive(current) ? current : null;
   const change = !fields ? "delete" : stored ? "edit" : "new";
   const lateEntry = { jobId, entity, recordId, change, payload: fields ?? stored };
-  return { ...refuse(new Problem("keptAsLateEntry", { receivedAt: now })), lateEntry };
+  return { ...refuse(new Problem("keptAsLateEntry", { receivedAt: now }), { record: current }), lateEntry };
 }
 
 function mayRemoveJob(job, { latest, account }) {
@@ -61,7 +63,7 @@ function judgeOp(op, state) {
     const result = confirm(before?.record ?? { rev: 0, updatedAt: state.now });
     return { result, lateEntry: { recordId, isWithdrawn: true } };
   }
-  if (isLate) return keepAsLateEntry(op, stored, jobId, state.now);
+  if (isLate) return keepAsLateEntry(op, before?.record ?? null, jobId, state.now);
   if (op.rev !== (before?.record.rev ?? 0)) {
     return {
       result: { status: "conflict", record: before?.record ?? null, changedBy: before?.changedByUserId ?? null },

@@ -42,13 +42,14 @@ async function settleConflict(tx, op, theirs, changedBy) {
 }
 
 /** Later edits follow a late entry to the office. Only then does the record go back to what was exported. */
-async function settleLateEntry(tx, op, problem) {
+async function settleLateEntry(tx, op, problem, exportedRecord) {
   await tx.run("DELETE FROM ops WHERE record_id = ? AND op = 'send'", [op.recordId]);
   await finishOps(tx, [{ op, rev: op.rev }]);
   const isNewTimer = op.op === "upsert" && op.record.end === null && op.record.rev === 0;
   const keepsRunning = isNewTimer && (await tx.find(op.entity, op.recordId));
   if (keepsRunning || (await opsOf(tx, op.recordId)).length > 0) return;
-  await revertToServer(tx, op.entity, op.recordId);
+  if (exportedRecord) await acceptUnlessOlder(tx, [{ entity: op.entity, record: exportedRecord }]);
+  else await revertToServer(tx, op.entity, op.recordId);
   await addNotice(tx, "late", op, op.record, { problem });
 }
 
@@ -95,7 +96,7 @@ export async function applyResults(tx, results) {
   for (const { op, result } of refused) {
     const { status, record, changedBy, code, params, field } = result;
     if (status === "conflict") await settleConflict(tx, op, record ?? unknownRecord(op.recordId), changedBy);
-    else if (code === "keptAsLateEntry") await settleLateEntry(tx, op, { code, params });
+    else if (code === "keptAsLateEntry") await settleLateEntry(tx, op, { code, params }, record);
     else await settleFailure(tx, op, { code, params, field });
   }
   for (const { op, result } of refused) {
