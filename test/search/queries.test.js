@@ -72,6 +72,8 @@ describe("compounds and type numbers", () => {
   findsOnly("Abzweigdose", ["dose", "abzweig dose", "dosen"], ["Kommando Sensor"]);
   findsOnly("Dimmer Einbaueinsatz", ["einsatz"]);
   findsOnly("Schukoeinsatz", ["einsatz", "schukoeinsatz"]);
+  findsOnly("H07RN-F", ["ho7rnf"]);
+  findsOnly("HO5VV-F", ["h05vv-f"]);
   findsOnly("Adapter ADP-N3EU-EDP", ["adpn3euedp"]);
   findsOnly("Schalter 7QV3344-6", ["3344", "7qv33446", "qv3344", "7qv 3344 6"], ["Schalter 7QV3646-6"]);
 });
@@ -84,6 +86,7 @@ describe("abbreviations, both ways", () => {
     ["LS B16", "Leitungsschutzschalter B16"],
     ["FI-Schalter", "Fehlerstromschutzschalter"],
     ["Dose AP", "Aufputzdose"],
+    ["Zähler 3ph", "Drehstromzähler"],
     ["Ties blk", "Ties black"],
     ["MCB DP", "Circuit breaker 2-pole"],
     ["Skt 2G", "Double socket"],

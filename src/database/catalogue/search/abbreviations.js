@@ -42,8 +42,10 @@ export const ABBREVIATIONS = `
 1g, 1 gang, one gang, single gang, single
 2g, 2 gang, two gang, double gang, double, dbl
 1 way, one way
-2 way, two way
-3 way, three way
+2 way, two way, 2 wege, zweiwege
+3 way, three way, 3 wege, dreiwege
+1ph, 1 phase, 1 phasig, einphasig, single phase
+3ph, 3 phase, 3 phasig, dreiphasig, three phase, drehstrom
 
 schwarz, sw, schw
 weiß, ws, wß

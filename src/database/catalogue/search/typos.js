@@ -1,5 +1,5 @@
 import { foldUmlauts } from "../text/fold.js";
-import { wordForms } from "./wordings.js";
+import { COMPOUND_ENDINGS, wordForms } from "./wordings.js";
 import { knownEndings, knownStarts } from "./vocabulary.js";
 
 const ALPHABETS = ["abcdefghijklmnopqrstuvwxyz", "абвгдежзиіклмнопрстуфхцчшщъыьэюя", "αβγδεζηθικλνξοπρστυφχψω"];
@@ -23,14 +23,9 @@ function oneEditFrom(word) {
 }
 
 /** Mantelleitung is a word even where the catalogue only has "Mantelltg". */
-function endsInLongForm(edit, word) {
-  for (let cut = 0; cut <= edit.length - SHORTEST_WORD; cut += 1) {
-    const ending = edit.slice(cut);
-    if (word.endsWith(ending)) return false;
-    if (wordForms(ending).some((form) => cut === 0 || form.endsCompounds)) return true;
-  }
-  return false;
-}
+const endsInLongForm = (edit, word) =>
+  (edit.length >= SHORTEST_WORD && wordForms(edit).length > 0) ||
+  COMPOUND_ENDINGS.some((ending) => ending.length >= SHORTEST_WORD && edit.endsWith(ending) && !word.endsWith(ending));
 
 /** The words of the catalogue and of the abbreviation table that a word of letters may be a slip for. */
 export async function correctionsOf(db, word) {

@@ -20,7 +20,11 @@ function indexByKey(lines) {
 const lines = ABBREVIATIONS.split("\n").filter(Boolean);
 const units = indexByKey(lines.filter((line) => line.startsWith("#")));
 const words = indexByKey(lines.filter((line) => !line.startsWith("#")));
+const keysByLength = [...words.keys()].sort((left, right) => left.length - right.length);
 const [silent, fillers, asides] = [SILENT_UNITS, FILLER_WORDS, ASIDE_WORDS].map((line) => indexByKey([line]));
+
+/** The keys of every line that has a form marked with `-`. */
+export const COMPOUND_ENDINGS = [...words.keys()].filter((key) => words.get(key).some((form) => form.endsCompounds));
 
 export const isUnit = (key) => units.has(key);
 export const isSilentUnit = (key) => unitForms(key).some((form) => silent.has(form.key));
@@ -34,6 +38,5 @@ export const wordForms = (key) => words.get(key) ?? [];
 /** The forms of the table's shortest word that begins like this. */
 export function completedForms(start) {
   if (start.length < SHORTEST_HALF_WORD) return [];
-  const keys = [...words.keys()].filter((key) => key.startsWith(start));
-  return wordForms(keys.sort((left, right) => left.length - right.length)[0]);
+  return wordForms(keysByLength.find((key) => key.startsWith(start)));
 }

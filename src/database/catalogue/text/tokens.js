@@ -42,7 +42,8 @@ const TOKEN = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join("|")
  * space parts the token from the one before.
  */
 export function tokenize(text) {
-  const folded = foldCharacters(text);
+  // Harmonised cable types such as H07RN-F are often written with a letter O.
+  const folded = foldCharacters(text).replace(/\bho(?=[357])/g, "h0");
   const tokens = [];
   TOKEN.lastIndex = 0;
   for (let found = TOKEN.exec(folded); found; found = TOKEN.exec(folded)) {
