@@ -21,6 +21,7 @@ export default function JobDetail({ job, records }) {
   return (
     <Screen
       title={t("jobs.numbered", { number: job.number })}
+      subtitle={format.date(job.plannedDate)}
       headerAction={
         isEditable && {
           icon: "pencil-outline",
@@ -34,18 +35,15 @@ export default function JobDetail({ job, records }) {
       <LockedBanner job={job} />
       <Card title={job.title}>
         <View>
-          <Text variant="strong">{job.customerName}</Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="strong">{job.customerName}</Text>
+            <JobStatus status={job.status} />
+          </View>
           <Text variant="small" color="muted" selectable>
             {placeOf(job)}
           </Text>
         </View>
         {job.description ? <Text selectable>{job.description}</Text> : null}
-        <View className="flex-row flex-wrap items-center gap-2">
-          <JobStatus status={job.status} />
-          <Text variant="small" color="muted">
-            {format.date(job.plannedDate)}
-          </Text>
-        </View>
       </Card>
       {isEditable && <JobTimers job={job} />}
       <JobSections job={job} records={records} />

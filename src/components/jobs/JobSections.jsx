@@ -58,11 +58,11 @@ export default function JobSections({ job, records }) {
           title={t(`jobs.sections.${entity}`)}
           detail={records[entity].length > 0 ? summaries[entity] : nothingIn(entity)}
           onPress={() => router.navigate(sectionRoute(entity, job.id))}
-        >
-          {entity === "testReading" && failedCount > 0 && (
-            <Pill tone="bad" label={t("jobs.counts.failed", { count: failedCount })} />
-          )}
-        </Row>
+          trailing={
+            entity === "testReading" &&
+            failedCount > 0 && <Pill tone="bad" label={t("jobs.counts.failed", { count: failedCount })} />
+          }
+        />
       ))}
     </RowCard>
   );

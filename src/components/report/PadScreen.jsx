@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import Banner from "@/components/ui/Banner";
+import InlineHeader from "@/components/ui/InlineHeader";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import { useDevice } from "@/contexts/DeviceContext";
@@ -48,7 +49,8 @@ export default function PadScreen({ title, signer, submitLabel, onSigned }) {
       mainAction={{ label: submitLabel, onPress: submit }}
       otherActions={[{ icon: "eraser", label: t("common.clear"), onPress: clear }]}
     >
-      <View className="flex-1 justify-center p-4">
+      <View className="flex-1 justify-center gap-2 p-4">
+        <InlineHeader />
         <View
           className="h-80 shrink overflow-hidden rounded-2xl border-2 border-outline"
           style={{ backgroundColor: PAPER.card }}

@@ -21,6 +21,7 @@ export default function Button({ label, icon, kind = "outline", color, disabled,
   const isPill = "ground" in KINDS[kind];
   const look = disabled && isPill ? KINDS.unavailable : KINDS[kind];
   const ink = color ?? look.color;
+  const spacing = isPill && !isCramped ? "gap-2 px-5" : "gap-1.5 px-2";
 
   return (
     <Tappable
@@ -30,7 +31,7 @@ export default function Button({ label, icon, kind = "outline", color, disabled,
         { backgroundColor: colors[look.ground], borderColor: colors[look.border], borderWidth: look.border ? 1 : 0 },
         style,
       ]}
-      className={`flex-row items-center justify-center py-1 ${isPill ? "gap-2 px-5" : "gap-1.5 px-2"}`}
+      className={`flex-row items-center justify-center py-1 ${spacing}`}
       {...props}
     >
       {(isWorking) => (

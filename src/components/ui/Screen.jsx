@@ -9,7 +9,11 @@ import Column from "./Column";
 import Footer from "./Footer";
 import { goBack } from "./goBack";
 import Header from "./Header";
+import InlineHeader, { InlineHeaderContext } from "./InlineHeader";
 import { createScreenInputs, followKeyboard, ScreenInputsContext } from "./screenInputs";
+
+// Below this text-scaled width, a wrapped title would fill most of the screen, so it scrolls with the content.
+const MIN_WIDTH_FOR_FIXED_TITLE = 240;
 
 /**
  * The frame of every screen. Actions are Button props, and falsy ones are left out.
@@ -33,7 +37,7 @@ export default function Screen({
   inputs,
   children,
 }) {
-  const { isPane, isCramped, hasTabBar, strip } = useLayout();
+  const { room, isPane, isCramped, hasTabBar, strip } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
   const [screenInputs] = useState(() => inputs ?? createScreenInputs());
@@ -44,32 +48,32 @@ export default function Screen({
   const others = otherActions.filter(Boolean);
   // Where the keyboard or large text leaves little height, only the main button stays fixed.
   const othersScroll = scrolls && (isKeyboardUp || isCramped);
+  const header = { title, subtitle, action: headerAction };
+  const isTitleFixed = room >= MIN_WIDTH_FOR_FIXED_TITLE;
 
   return (
     <ScreenInputsContext value={screenInputs}>
       <View className={ground === "card" ? "flex-1 bg-card" : "flex-1 bg-page"}>
-        <Header
-          title={title}
-          subtitle={subtitle}
-          onBack={onBack ?? (hasBack ? goBack : undefined)}
-          action={headerAction}
-        />
+        <Header {...(isTitleFixed && header)} onBack={onBack ?? (hasBack ? goBack : undefined)} />
         {!isKeyboardUp && strip}
         {pinned && <Column className="gap-3 px-4 pt-4">{pinned}</Column>}
-        {scrolls ? (
-          <ScrollView ref={screenInputs.attachScrollView} className="flex-1" keyboardShouldPersistTaps="handled">
-            <Column
-              ref={screenInputs.attachContent}
-              collapsable={false}
-              className={ground === "card" ? "gap-4 p-4" : "gap-3 p-4"}
-            >
-              {children}
-              {othersScroll && others.length > 0 && <ButtonRow actions={others} />}
-            </Column>
-          </ScrollView>
-        ) : (
-          <Column className="flex-1">{children}</Column>
-        )}
+        <InlineHeaderContext value={isTitleFixed ? null : header}>
+          {scrolls ? (
+            <ScrollView ref={screenInputs.attachScrollView} className="flex-1" keyboardShouldPersistTaps="handled">
+              <Column
+                ref={screenInputs.attachContent}
+                collapsable={false}
+                className={ground === "card" ? "gap-4 p-4" : "gap-3 p-4"}
+              >
+                <InlineHeader />
+                {children}
+                {othersScroll && others.length > 0 && <ButtonRow actions={others} />}
+              </Column>
+            </ScrollView>
+          ) : (
+            <Column className="flex-1">{children}</Column>
+          )}
+        </InlineHeaderContext>
         <Footer mainAction={mainAction} otherActions={othersScroll || isKeyboardUp ? [] : others} />
         {!hasTabBar && !isKeyboardUp && <View className="bg-card" style={{ height: bottom }} />}
       </View>

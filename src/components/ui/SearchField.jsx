@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef } from "react";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -6,6 +7,7 @@ import Input from "./Input";
 
 export default function SearchField({ ref, label, value, onChangeText, ...props }) {
   const { t } = useWording();
+  const { isCramped } = useLayout();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
 
@@ -20,7 +22,7 @@ export default function SearchField({ ref, label, value, onChangeText, ...props 
       isPill
       role="searchbox"
       label={label}
-      placeholder={label}
+      placeholder={isCramped ? t("common.search") : label}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

@@ -5,6 +5,7 @@ export default {
   done: "Fertig",
   edit: "Ändern",
   delete: "Löschen",
+  search: "Suchen",
   clear: "Leeren",
   choose: "Bitte wählen",
   show: "Zeigen",

@@ -5,6 +5,7 @@ export default {
   done: "Done",
   edit: "Edit",
   delete: "Delete",
+  search: "Search",
   clear: "Clear",
   choose: "Please choose",
   show: "Show",
