@@ -7,6 +7,13 @@ export function measuredQuantity({ length, width, count, directQuantity }) {
   return factors.length > 0 ? toHundredths(multiplyDecimals(factors)) : null;
 }
 
+/** The unit implied by the given dimensions: m² for two, m for one, piece for a `count` alone, otherwise null. */
+export function inferUnit({ length, width, count }) {
+  if (length && width) return "m²";
+  if (length || width) return "m";
+  return count ? "piece" : null;
+}
+
 export const measurementSchema = recordSchema({
   jobId: id,
   position: text(20),

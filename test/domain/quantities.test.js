@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { lineFromArticle, lineTotal, sumLines } from "@voltdocket/domain/material";
-import { nextPosition } from "@voltdocket/domain/measurements";
+import { inferUnit, nextPosition } from "@voltdocket/domain/measurements";
 import { parseRecord } from "@voltdocket/domain/records";
 
 const jobId = randomUUID();
@@ -67,4 +67,11 @@ test("lines of one article, unit and price are summed", () => {
     sumLines(lines).map((row) => row.quantity),
     ["0.3", "5", "1"],
   );
+});
+
+test("inferUnit derives the unit from the dimensions that are given", () => {
+  assert.equal(inferUnit({ length: "4.5", width: "2", count: "3" }), "m²");
+  assert.equal(inferUnit({ length: "4.5", count: "3" }), "m");
+  assert.equal(inferUnit({ count: "3" }), "piece");
+  assert.equal(inferUnit({}), null);
 });

@@ -1,4 +1,4 @@
-import { measuredQuantity, nextPosition } from "@voltdocket/domain/measurements";
+import { inferUnit, measuredQuantity, nextPosition } from "@voltdocket/domain/measurements";
 import { parseDecimal } from "@voltdocket/domain/numbers";
 import { MEASUREMENT_UNITS } from "@voltdocket/domain/units";
 import { useWatch } from "react-hook-form";
@@ -9,6 +9,7 @@ import NumberField from "@/components/form/NumberField";
 import TextField from "@/components/form/TextField";
 import RecordForm from "@/components/jobs/RecordForm";
 import Banner from "@/components/ui/Banner";
+import Segments from "@/components/ui/Segments";
 import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import { useRecordForm } from "@/hooks/jobs/useRecordForm";
@@ -16,10 +17,19 @@ import { useRecordForm } from "@/hooks/jobs/useRecordForm";
 const FACTORS = ["length", "width", "count"];
 const NUMBERS = [...FACTORS, "directQuantity"];
 
-const valuesAfter = (last) => ({ position: nextPosition(last?.position), unit: last?.unit ?? "m", isDirect: false });
+const getNextValues = (previous) => ({
+  position: nextPosition(previous?.position),
+  unit: null,
+  defaultUnit: previous?.unit ?? "m",
+  isDirect: false,
+});
 
-const withOneMethod = (values) =>
-  values.isDirect ? { ...values, length: null, width: null, count: null } : { ...values, directQuantity: null };
+/** Clears the fields of the unused input method, and infers `unit` while the user has selected none. */
+function normalizeValues(values) {
+  const unusedFields = values.isDirect ? { length: null, width: null, count: null } : { directQuantity: null };
+  const measurement = { ...values, ...unusedFields };
+  return { ...measurement, unit: values.unit ?? inferUnit(measurement) ?? values.defaultUnit };
+}
 
 /** Null while nothing is typed, or something that is no number. */
 function quantitySoFar(values) {
@@ -34,18 +44,21 @@ export default function MeasurementForm({ job, records, record }) {
     entity: "measurement",
     job,
     record,
-    values: record ? { ...record, isDirect: record.directQuantity !== null } : valuesAfter(records.measurement.at(-1)),
-    prepare: withOneMethod,
+    values: record
+      ? { ...record, isDirect: record.directQuantity !== null }
+      : getNextValues(records.measurement.at(-1)),
+    prepare: normalizeValues,
   });
-  const values = useWatch({ control: form.control });
-  const quantity = quantitySoFar(withOneMethod(values));
+  const values = normalizeValues(useWatch({ control: form.control }));
+  const quantity = quantitySoFar(values);
+  const unitOptions = MEASUREMENT_UNITS.map((value) => ({ value, label: format.unit(value) }));
 
   return (
     <RecordForm
       form={form}
       title={t("measurements.title")}
       labels={{ save: t("measurements.save"), saved: t("measurements.saved"), deleted: t("measurements.deleted") }}
-      valuesAfter={valuesAfter}
+      valuesAfter={getNextValues}
     >
       <View className={isCramped ? "gap-4" : "flex-row gap-2"}>
         <TextField name="position" label={t("measurements.position")} className={isCramped ? "" : "w-24"} />
@@ -78,11 +91,11 @@ export default function MeasurementForm({ job, records, record }) {
           />
         )}
       </Field>
-      <ChoiceField
-        name="unit"
-        label={t("measurements.unit")}
-        options={MEASUREMENT_UNITS.map((value) => ({ value, label: format.unit(value) }))}
-      />
+      <Field name="unit" label={t("measurements.unit")}>
+        {({ onChange }) => (
+          <Segments label={t("measurements.unit")} options={unitOptions} value={values.unit} onChange={onChange} />
+        )}
+      </Field>
     </RecordForm>
   );
 }
