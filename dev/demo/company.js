@@ -8,7 +8,7 @@ import { generateArticles } from "./articles.js";
 import { toDatanorm } from "./datanorm.js";
 import { ACTIVITY_TYPES, COMPANY, CUSTOMERS, PASSWORD, PEOPLE } from "./directory.js";
 import { dayFromToday, doFieldWork } from "./fieldWork.js";
-import { JOBS } from "./jobs.js";
+import { CALL_OUT_JOB, JOBS } from "./jobs.js";
 import { addCustomer, importCatalogue, releaseMasterData } from "./masterData.js";
 
 const mapValues = (object, map) =>
@@ -61,6 +61,11 @@ async function runJobs(phones, idOf) {
     if (plan.times) await doFieldWork(phone, id, plan, (...names) => idOf("job", name, ...names));
     if (reaches) await api.post("/office/exports", { id: idOf("export", name), jobIds: [id] });
     if (reaches === "invoiced") await api.post("/office/jobs/invoiced", { jobIds: [id] });
+    if (plan.lateMaterialLine) {
+      // The phone has not pulled the export yet, so the server stores this line as a late entry.
+      await phone.edit("materialLine", idOf("lateEntry", name), { jobId: id, ...plan.lateMaterialLine });
+      await phone.syncFully();
+    }
   }
 }
 
@@ -72,6 +77,7 @@ async function fill(server, users, idOf, articleCount) {
       phones[name] = await openPhone(server, user, { device: { name: "Earlier phone", print } });
     }
     await releaseDirectoryAndCatalogue(phones.olivia.api, idOf, articleCount);
+    await phones.sara.edit("job", idOf("job", "callOut"), { ...CALL_OUT_JOB, plannedDate: dayFromToday(0) });
     await runJobs(phones, idOf);
     for (const { api, account } of Object.values(phones)) await api.post("/auth/logout", account.getState().tokens);
   } finally {

@@ -26,6 +26,7 @@ export const JOBS = {
     material: { "0110320": "45", 2214130: "24" },
     signer: "Priya Shah",
     reaches: "exported",
+    lateMaterialLine: { text: "Stairwell timer switch", quantity: "1", unit: "piece" },
   },
   surgery: {
     title: "Sockets for the X-ray room",
@@ -96,4 +97,11 @@ export const JOBS = {
     technician: "tom",
     day: 2,
   },
+};
+
+/** Created on a phone for an unlisted customer, which the office has yet to link. */
+export const CALL_OUT_JOB = {
+  title: "RCD trips at night",
+  typedCustomerName: "Mrs Okafor",
+  typedAddress: "Quay Street 9",
 };
