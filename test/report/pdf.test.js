@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import { createPrinter } from "../../dev/server/print.js";
 import { SIZES } from "../../src/services/report/pageStyle.js";
 import { reportHtml } from "../../src/services/report/reportHtml.js";
-import { countSignatures, pageTexts, paperSize } from "../support/pdf.js";
+import { readPdfPages, readPdfText } from "../support/pdf.js";
 import { materialLines, sampleReport, TECHNICIAN } from "../support/sampleReport.js";
 
 const printer = createPrinter();
@@ -17,21 +17,23 @@ function printAsOnIos(report) {
   return printer.toPdf(reportHtml(report).replace("</style>", `${page}</style>`));
 }
 
-function assertWholePages(pdf, { signatures = 2 } = {}) {
-  const pages = pageTexts(pdf);
-  pages.forEach((text, index) => {
+/** Asserts that no page overflows and that only the last holds signatures and labels. Returns each page's text. */
+async function assertPagination(pdf, { signatureCount = 2 } = {}) {
+  const pages = await readPdfPages(pdf);
+  for (const [index, page] of pages.entries()) {
     const isLast = index === pages.length - 1;
-    if (pages.length > 1) assert.ok(text.includes(`Page ${index + 1} of ${pages.length}`), "a page ran over");
-    assert.deepEqual(text.match(/\w+(?=’s signature)/g), isLast ? ["Customer", "Technician"] : null);
-  });
-  assert.equal(countSignatures(pdf, pages.length), signatures);
-  return pages;
+    const pageLabel = `Page ${index + 1} of ${pages.length}`;
+    if (pages.length > 1) assert.ok(page.text.includes(pageLabel), `Expected "${pageLabel}" in: ${page.text}`);
+    assert.deepEqual(page.text.match(/\w+(?=’s signature)/g), isLast ? ["Customer", "Technician"] : null);
+    assert.equal(page.signatureCount, isLast ? signatureCount : 0);
+  }
+  return pages.map((page) => page.text);
 }
 
 test("with 1 to 80 lines, signatures stay with their labels, heads repeat and no page is blank", async () => {
   for (let count = 1; count <= 80; count += 1) {
     const lines = materialLines(count);
-    const pages = assertWholePages(await print(sampleReport({ materialLine: lines })));
+    const pages = await assertPagination(await print(sampleReport({ materialLine: lines })));
 
     for (const text of pages)
       assert.match(text, /Material Article no\. Description Quantity A1\d{3} /, `${count} lines`);
@@ -45,8 +47,9 @@ test("with 1 to 80 lines, signatures stay with their labels, heads repeat and no
 test("a report with nothing recorded is one A4 page", async () => {
   const pdf = await print(sampleReport());
 
-  assert.equal(paperSize(pdf), "A4");
-  const [text, ...more] = assertWholePages(pdf);
+  const [{ width, height }] = await readPdfPages(pdf);
+  assert.ok(Math.abs(width - 595) < 2 && Math.abs(height - 842) < 2, `Expected 595x842 pt, got ${width}x${height}`);
+  const [text, ...more] = await assertPagination(pdf);
   assert.deepEqual(more, []);
   for (const fact of [
     "Brightwire Electrical",
@@ -81,7 +84,7 @@ test("wide, long and unbroken texts fit their pages, also on the smaller page of
       signing: { customerSignature: null, customerAbsentReason: text(200) },
     });
 
-    assertWholePages(await printAsOnIos(report), { signatures: 1 });
+    await assertPagination(await printAsOnIos(report), { signatureCount: 1 });
   }
 });
 
@@ -89,17 +92,17 @@ test("a text taller than a page runs on, and loses no line", async () => {
   const steps = Array.from({ length: 150 }, (_, index) => `Step${index}`);
   const pdf = await print(sampleReport({ diaryEntry: [{ date: "2027-01-07", workDone: steps.join("\n") }] }));
 
-  const pages = pageTexts(pdf);
-  assert.deepEqual(pages.join(" ").match(/Step\d+/g), steps);
-  assert.ok(pages.every(Boolean));
-  assert.match(pages.at(-1), /Technician’s signature/);
-  assert.equal(countSignatures(pdf, pages.length), 2);
+  const pages = await readPdfPages(pdf);
+  assert.deepEqual((await readPdfText(pdf)).match(/Step\d+/g), steps);
+  assert.ok(pages.every((page) => page.text !== ""));
+  assert.match(pages.at(-1).text, /Technician’s signature/);
+  assert.equal(pages.at(-1).signatureCount, 2);
 });
 
 test("a run of empty lines makes no blank page", async () => {
   const pdf = await print(sampleReport({ job: { description: `Before${"\n \n".repeat(200)}After` } }));
 
-  assert.equal(assertWholePages(pdf).length, 1);
+  assert.equal((await assertPagination(pdf)).length, 1);
 });
 
 test("markup, quotes, Ω and emoji print as typed in every field", async () => {
@@ -134,6 +137,6 @@ test("markup, quotes, Ω and emoji print as typed in every field", async () => {
 
   // Reading a PDF back puts spaces around an emoji, and may turn the Greek letter into the ohm sign.
   const compact = (text) => text.replaceAll(" ", "").normalize();
-  const printed = compact([...pageTexts(await print(report)), ...pageTexts(await print(signed))].join(""));
+  const printed = compact((await readPdfText(await print(report))) + (await readPdfText(await print(signed))));
   for (const value of [...typed, markup, ">999 MΩ"]) assert.ok(printed.includes(compact(value)), value);
 });

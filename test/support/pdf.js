@@ -1,18 +1,32 @@
-import { execFileSync } from "node:child_process";
+import { getDocument, OPS } from "pdfjs-dist/legacy/build/pdf.mjs";
 
-const run = (program, options, pdf) => execFileSync(program, options, { input: pdf, maxBuffer: 2 ** 26 }).toString();
+// "LC 1" in a PDF graphics state is a round line cap, which only signatures use.
+const hasRoundLineCap = (graphicsState) => graphicsState.some(([key, value]) => key === "LC" && value === 1);
 
-/** The text of each page, with all white space as single spaces. Needs poppler-utils. */
-export const pageTexts = (pdf) =>
-  run("pdftotext", ["-raw", "-", "-"], pdf)
-    .split("\f")
-    .slice(0, -1)
-    .map((text) => text.replace(/\s+/g, " ").trim());
+async function parsePage(page) {
+  const { items } = await page.getTextContent();
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const { width, height } = page.getViewport({ scale: 1 });
 
-/** How many drawings with a round pen a page holds. Pages count from 1. */
-export function countSignatures(pdf, page) {
-  const svg = run("pdftocairo", ["-svg", "-f", `${page}`, "-l", `${page}`, "-", "-"], pdf);
-  return svg.match(/stroke-linecap(="|:)round/g)?.length ?? 0;
+  const rawText = items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join("");
+  const signatures = fnArray.filter(
+    (operator, index) => operator === OPS.setGState && hasRoundLineCap(argsArray[index][0]),
+  );
+  return { text: rawText.replace(/\s+/g, " ").trim(), signatureCount: signatures.length, width, height };
 }
 
-export const paperSize = (pdf) => run("pdfinfo", ["-"], pdf).match(/Page size:.*\((\w+)\)/)?.[1];
+/** Returns `{ text, signatureCount, width, height }` for each page. Whitespace is collapsed; sizes are in points. */
+export async function readPdfPages(bytes) {
+  const document = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  const pages = [];
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+    pages.push(await parsePage(await document.getPage(pageNumber)));
+  }
+  await document.destroy();
+  return pages;
+}
+
+export async function readPdfText(bytes) {
+  const pages = await readPdfPages(bytes);
+  return pages.map((page) => page.text).join(" ");
+}
