@@ -28,11 +28,12 @@ const english = new Map(flatten(en));
 const german = new Map(flatten(de));
 const placeholdersOf = (sentence) => [...new Set(sentence.match(/%\{\w+\}/g))].sort();
 
-// A key in the code is any string that starts with an area. A ${…} in it stands for one part of the name.
+// A key in the code is any string that starts with an area, except a database file name.
+// A ${…} in it stands for one part of the name.
 const mentions = [
-  ...codeIn("src").matchAll(
-    new RegExp(`["\`]((?:${Object.keys(en).join("|")})\\.(?:[\\w.]|\\$\\{[^}]+\\})+)["\`]`, "g"),
-  ),
+  ...codeIn("src")
+    .replace(/"\w+\.db"/g, "")
+    .matchAll(new RegExp(`["\`]((?:${Object.keys(en).join("|")})\\.(?:[\\w.]|\\$\\{[^}]+\\})+)["\`]`, "g")),
 ].map(([, key]) => ({
   key,
   pattern: new RegExp(
@@ -74,7 +75,7 @@ test("every problem is worded in both languages, and raised somewhere", () => {
     [],
   );
   assert.deepEqual(
-    Object.keys(PROBLEMS).filter((name) => !code.includes(`"${name}"`)),
+    Object.keys(PROBLEMS).filter((name) => !code.includes(`"${name}"`) && !code.includes(`'${name}'`)),
     [],
   );
 });

@@ -1,13 +1,10 @@
 export default {
-  notAnEmailAddress: {
-    en: "Enter an email address, such as office@example.com.",
-    de: "Bitte eine E-Mail-Adresse eingeben, etwa buero@example.com.",
-  },
   customerNumberTaken: {
     status: 409,
     en: "Another customer has this number. Choose a different one.",
     de: "Diese Nummer hat schon ein anderer Kunde. Bitte eine andere wählen.",
   },
+  supplierRequired: { en: "Please choose the supplier.", de: "Bitte den Lieferanten wählen." },
   supplierNameTaken: {
     status: 409,
     en: "Another supplier has this name. Choose a different one.",
