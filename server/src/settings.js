@@ -1,8 +1,12 @@
 import { z } from "zod";
 
+const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
+
+export const isLoopbackUrl = (url) => LOOPBACK_HOSTS.includes(new URL(url).hostname);
+
 const wholeNumber = (minimum, maximum) => z.coerce.number().int().min(minimum).max(maximum);
 const webAddress = z
-  .url({ protocol: /^https?$/, error: "It must be a whole address, such as https://example.com" })
+  .url({ protocol: /^https?$/, abort: true, error: "It must be a whole address, such as https://example.com" })
   .refine((address) => !/\/\/[^/]*@/.test(address), "It must not hold a user name or password");
 
 const serverSchema = z.object({
@@ -24,7 +28,10 @@ const senderSchema = z.object({
     error: "Set it to the mail server's address, such as smtps://user:password@mail.example.com",
   }),
   MAIL_FROM: z.string("Set it to the sender of invitations, such as voltdocket@example.com").includes("@"),
-  SMS_GATEWAY_URL: webAddress.optional(),
+  // Messages contain sign-in codes, which must not cross a network unencrypted.
+  SMS_GATEWAY_URL: webAddress
+    .refine((url) => new URL(url).protocol === "https:" || isLoopbackUrl(url), "It must use https, except on loopback")
+    .optional(),
   SMS_AUTHORIZATION: z
     .string()
     .regex(/^[ -~]+$/, "It must be one line of plain characters")

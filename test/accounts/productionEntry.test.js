@@ -1,35 +1,14 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
-import { buffer } from "node:stream/consumers";
 import { test } from "node:test";
-import PostalMime from "postal-mime";
-import { SMTPServer } from "smtp-server";
 import { openTestAccount } from "../support/companies.js";
 import { createTestDatabase } from "../support/database.js";
 import { startHttpServer } from "../support/httpServer.js";
 import { createOutbox } from "../support/outbox.js";
 import { runAdmin, spawnServer } from "../support/processes.js";
+import { SMTP_PASSWORD, startSmtpServer } from "../support/smtpServer.js";
 
-const SMTP_PASSWORD = "mail-secret";
 const SMS_AUTHORIZATION = "Bearer gateway-secret";
 const PASSWORD = "blue cable ladder";
-
-async function startSmtpServer(t, deliver) {
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _, done) =>
-      done(password === SMTP_PASSWORD ? null : new Error("No"), { user: username }),
-    async onData(stream, { envelope }, done) {
-      const { from, subject, text } = await PostalMime.parse(await buffer(stream));
-      done();
-      deliver({ to: envelope.rcptTo.map(({ address }) => address).join(), from: from.address, subject, text });
-    },
-  });
-  await once(smtp.listen(0, "127.0.0.1"), "listening");
-  t.after(() => smtp.close());
-  return `smtp://voltdocket:${SMTP_PASSWORD}@127.0.0.1:${smtp.server.address().port}`;
-}
 
 /** It fails its first request, as a real one sometimes does. */
 async function startSmsGateway(t, deliver) {
@@ -45,9 +24,11 @@ test("the production entry delivers invitations by SMTP and SMS, logs no secret 
   const database = await createTestDatabase();
   const inbox = createOutbox();
   const gateway = await startSmsGateway(t, inbox.senders.sms.send);
+  const smtpServer = await startSmtpServer(inbox.senders.mail.send);
+  t.after(smtpServer.stop);
   const starting = spawnServer({
     DATABASE_URL: database.url,
-    SMTP_URL: await startSmtpServer(t, inbox.senders.mail.send),
+    SMTP_URL: smtpServer.url,
     MAIL_FROM: "Voltdocket <app@example.com>",
     SMS_GATEWAY_URL: `${gateway.url}/send?key=url-secret`,
     SMS_AUTHORIZATION,

@@ -1,14 +1,14 @@
 import nodemailer from "nodemailer";
+import { isLoopbackUrl } from "../settings.js";
 
 const TIMEOUT_MS = 20_000;
-const THIS_MACHINE = ["localhost", "127.0.0.1", "[::1]"];
 
 function createMailSender({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport(
     {
       url: smtpUrl,
       // A code opens an account, so it never crosses a network in the clear.
-      requireTLS: !THIS_MACHINE.includes(new URL(smtpUrl).hostname),
+      requireTLS: !isLoopbackUrl(smtpUrl),
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
       socketTimeout: TIMEOUT_MS,
