@@ -21,7 +21,7 @@ export default {
   },
   forgot: {
     title: "Forgot password",
-    message: "We send you a code. With it you choose a new password.",
+    message: "We will send you a code. Use it to choose a new password.",
     submit: "Send code",
   },
   server: {
