@@ -28,6 +28,7 @@ CREATE TABLE customers (
   number text NOT NULL DEFAULT '',
   name text NOT NULL,
   active boolean NOT NULL DEFAULT true,
+  search_text text GENERATED ALWAYS AS (fold_text(number || ' ' || name)) STORED,
   UNIQUE (company_id, id)
 );
 CREATE UNIQUE INDEX customers_number ON customers (company_id, number) WHERE number <> '';
@@ -40,6 +41,7 @@ CREATE TABLE sites (
   label text NOT NULL,
   address_text text NOT NULL DEFAULT '',
   active boolean NOT NULL DEFAULT true,
+  search_text text GENERATED ALWAYS AS (fold_text(label || ' ' || address_text)) STORED,
   UNIQUE (company_id, id),
   CONSTRAINT sites_customer FOREIGN KEY (company_id, customer_id) REFERENCES customers (company_id, id)
 );

@@ -38,3 +38,9 @@ CREATE INDEX jobs_unlinked ON jobs (company_id, planned_date, number) WHERE site
 CREATE INDEX material_lines_unpriced ON material_lines (job_id) WHERE price IS NULL;
 CREATE INDEX time_entries_running ON time_entries (job_id) WHERE "end" IS NULL;
 CREATE INDEX material_orders_by_status ON material_orders (company_id, status, needed_by, id);
+
+-- The job search combines these three.
+CREATE INDEX jobs_by_text ON jobs
+  USING gin (fold_text(number || ' ' || title || ' ' || typed_customer_name || ' ' || typed_address) gin_trgm_ops);
+CREATE INDEX jobs_by_customer ON jobs (customer_id);
+CREATE INDEX jobs_by_site ON jobs (site_id);

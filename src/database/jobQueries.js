@@ -1,4 +1,5 @@
 import { localDate, localDaySpan } from "../utils/dates.js";
+import { findCandidateRowIds } from "./trigramIndex.js";
 
 /** The job with its records as lists by entity, or null. */
 export async function readJob(records, jobId) {
@@ -32,13 +33,20 @@ function globOf(word) {
 }
 
 const SEARCHED = "(number || ' ' || title || ' ' || customer_name || ' ' || site_label || ' ' || site_address)";
-const MOST_WORDS = 10;
+const MAX_SEARCH_WORDS = 10;
 
 /** The latest `limit` jobs that have one of `statuses`, if given, and hold every word of `search`. */
-export function findJobs(records, { statuses, search, limit }) {
-  const patterns = search.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS).map(globOf);
+export async function findJobs(records, { statuses, search, limit }) {
+  const words = search
+    .split(/[\s\0]+/)
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_WORDS);
+  const patterns = words.map(globOf);
   const conditions = patterns.map(() => `${SEARCHED} GLOB ?`);
-  if (statuses) conditions.push(`status IN (${statuses.map(() => "?")})`);
+  const candidateRowIds = await findCandidateRowIds(records.db, "job_search", words);
+  if (candidateRowIds) conditions.push(`rowid IN (${candidateRowIds})`);
+  // For several statuses, the unary plus makes SQLite read jobs_by_age, which needs no sort.
+  if (statuses) conditions.push(`${statuses.length > 1 ? "+" : ""}status IN (${statuses.map(() => "?")})`);
   const where = conditions.length > 0 ? `WHERE ${conditions.join(" AND ")}` : "";
   return records.select("job", `${where} ORDER BY created_at DESC LIMIT ?`, [...patterns, ...(statuses ?? []), limit]);
 }

@@ -19,9 +19,13 @@ export async function selectPage(db, sql, params, { after, limit }) {
   return { items: rows.slice(0, limit), next: rows.length > limit ? after + limit : null };
 }
 
-/** SQL that holds when `foldedText` contains every word of the search. Appends the words to `params`. */
-export function containsWords(foldedText, search, params) {
+/** SQL that holds when `buildCondition(likePattern)` holds for every word of `search`. Appends the words to `params`. */
+export function matchEveryWord(search, params, buildCondition) {
   const words = search.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
-  const conditions = words.map((word) => `${foldedText} LIKE contains_pattern(fold_text($${params.push(word)}))`);
+  const conditions = words.map((word) => `(${buildCondition(`contains_pattern(fold_text($${params.push(word)}))`)})`);
   return conditions.join(" AND ") || "true";
 }
+
+/** SQL that holds when `foldedText` contains every word of the search. Appends the words to `params`. */
+export const containsWords = (foldedText, search, params) =>
+  matchEveryWord(search, params, (pattern) => `${foldedText} LIKE ${pattern}`);

@@ -1,3 +1,4 @@
+import { findCandidateRowIds } from "../trigramIndex.js";
 import { foldName } from "./fold.js";
 
 const MAX_SEARCH_WORDS = 10;
@@ -8,7 +9,7 @@ const SITE_FIELDS = `sites.id, customer_id AS customerId, customers.name AS cust
 const withFlag = (row) => row && { ...row, active: Boolean(row.active) };
 const wordsOf = (search) =>
   foldName(search ?? "")
-    .split(/[\s,]+/)
+    .split(/[\s,\0]+/)
     .filter(Boolean)
     .slice(0, MAX_SEARCH_WORDS);
 const containing = (folded, words) => words.map(() => `AND instr(${folded}, ?)`).join(" ");
@@ -29,9 +30,11 @@ export const directoryOf = (db) => ({
 
   async sites({ customerId, search, limit = -1 } = {}) {
     const words = wordsOf(search);
+    const candidateRowIds = await findCandidateRowIds(db, "site_search", words);
     const sites = await db.all(
       `SELECT ${SITE_FIELDS} FROM customers CROSS JOIN sites ON customers.id = customer_id
        WHERE sites.active AND customers.active ${customerId ? "AND customers.id = ?" : ""}
+         ${candidateRowIds ? `AND customers.id IN (SELECT customer_id FROM sites WHERE rowid IN (${candidateRowIds}))` : ""}
          ${containing("customers.folded || ' ' || sites.folded", words)}
        ORDER BY customers.folded, customers.id, sites.folded LIMIT ?`,
       [...(customerId ? [customerId] : []), ...words, limit],

@@ -1,7 +1,21 @@
 import { CATALOGUE_SCHEMA } from "../catalogue/schema.js";
+import { createTrigramIndex } from "../trigramIndex.js";
 
 // `confirmed` and unconfirmed_articles matter only after the server was restored: see deliveries.js.
 const FLAGS = "active INTEGER NOT NULL, confirmed INTEGER NOT NULL DEFAULT 1";
+
+// Rows are only ever written with REPLACE, which fires insert triggers and assigns a new rowid.
+const SITE_SEARCH = `
+  ${createTrigramIndex("site_search")};
+  CREATE TRIGGER site_search_before_site BEFORE INSERT ON sites BEGIN
+    DELETE FROM site_search WHERE rowid = (SELECT rowid FROM sites WHERE id = new.id);
+  END;
+  CREATE TRIGGER site_search_after_site AFTER INSERT ON sites BEGIN
+    REPLACE INTO site_search (rowid, text) SELECT new.rowid, folded || ' ' || new.folded FROM customers WHERE id = new.customer_id;
+  END;
+  CREATE TRIGGER site_search_after_customer AFTER INSERT ON customers BEGIN
+    REPLACE INTO site_search (rowid, text) SELECT rowid, new.folded || ' ' || folded FROM sites WHERE customer_id = new.id;
+  END;`;
 
 export const MASTER_MIGRATIONS = [
   `
@@ -34,6 +48,7 @@ export const MASTER_MIGRATIONS = [
     ${FLAGS}
   );
   CREATE INDEX sites_by_customer ON sites (customer_id, folded);
+  ${SITE_SEARCH}
   CREATE TABLE circuits (id TEXT PRIMARY KEY, site_id TEXT NOT NULL, name TEXT NOT NULL, loop_impedance_limit TEXT, ${FLAGS});
   CREATE INDEX circuits_by_site ON circuits (site_id);
   CREATE TABLE activity_types (id TEXT PRIMARY KEY, name TEXT NOT NULL, folded TEXT NOT NULL, ${FLAGS});

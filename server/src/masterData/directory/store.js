@@ -1,14 +1,16 @@
 import { toColumnName } from "@voltdocket/domain/columns";
 import { explainConstraint } from "../refusals.js";
-import { containsWords, selectPage } from "../lists.js";
+import { matchEveryWord, selectPage } from "../lists.js";
+
+const matchName = (pattern) => `fold_text(name) LIKE ${pattern}`;
 
 /** How each list is read. A record stays with the `parent` it was added to, because jobs name both. */
 const LISTS = {
   customers: {
     select: `SELECT id, number, name, active,
       (SELECT count(*) FROM sites WHERE customer_id = customers.id AND sites.active) AS site_count FROM customers`,
-    searched: `concat_ws(' ', number, name,
-      (SELECT string_agg(label || ' ' || address_text, ' ') FROM sites WHERE customer_id = customers.id))`,
+    matchWord: (pattern) => `search_text LIKE ${pattern}
+      OR id IN (SELECT customer_id FROM sites WHERE company_id = $1 AND search_text LIKE ${pattern})`,
     order: "fold_text(name)",
   },
   sites: {
@@ -16,22 +18,26 @@ const LISTS = {
       sites.active FROM sites JOIN customers ON customers.id = customer_id AND customers.company_id = $1`,
     parent: "customer_id",
     isActive: "sites.active AND customers.active",
-    searched: "concat_ws(' ', number, name, label, address_text)",
+    matchWord: (pattern) => `customers.search_text LIKE ${pattern} OR sites.search_text LIKE ${pattern}`,
     order: "fold_text(name), customers.id, fold_text(label)",
   },
   circuits: {
     select: "SELECT id, site_id, name, loop_impedance_limit, active FROM circuits",
     parent: "site_id",
-    searched: "name",
+    matchWord: matchName,
     order: "fold_text(name)",
   },
-  activity_types: { select: "SELECT id, name, active FROM activity_types", searched: "name", order: "fold_text(name)" },
+  activity_types: {
+    select: "SELECT id, name, active FROM activity_types",
+    matchWord: matchName,
+    order: "fold_text(name)",
+  },
 };
 
 export function listRecords(db, table, companyId, { search, parentId, active, ...page }) {
-  const { select, parent, searched, order, isActive = "active" } = LISTS[table];
+  const { select, parent, matchWord, order, isActive = "active" } = LISTS[table];
   const params = [companyId];
-  const conditions = [`${table}.company_id = $1`, containsWords(`fold_text(${searched})`, search, params)];
+  const conditions = [`${table}.company_id = $1`, matchEveryWord(search, params, matchWord)];
   if (parentId) conditions.push(`${parent} = $${params.push(parentId)}`);
   if (active !== undefined) conditions.push(`(${isActive}) = $${params.push(active)}`);
   return selectPage(db, `${select} WHERE ${conditions.join(" AND ")} ORDER BY ${order}, ${table}.id`, params, page);

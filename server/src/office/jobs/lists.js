@@ -1,4 +1,4 @@
-import { containsWords } from "../../masterData/lists.js";
+import { matchEveryWord } from "../../masterData/lists.js";
 import { selectPage } from "../pages.js";
 
 export const IS_UNLOCKED = "status NOT IN ('exported', 'invoiced')";
@@ -35,9 +35,11 @@ const UNPRICED_COUNT =
 export const selectJobPage = (db, companyId, list) =>
   selectPage(db, companyId, { table: "jobs", keys: ["planned_date", "number"], select: jobSummaries(), ...list });
 
-const SEARCH_TEXT = `fold_text(concat_ws(' ', jobs.number, jobs.title, jobs.typed_customer_name, jobs.typed_address,
-  (SELECT concat_ws(' ', number, name) FROM customers WHERE id = jobs.customer_id),
-  (SELECT concat_ws(' ', label, address_text) FROM sites WHERE id = jobs.site_id)))`;
+// The fold_text expression must equal that of the jobs_by_text index.
+const matchJobWord = (pattern) => `
+  fold_text(number || ' ' || title || ' ' || typed_customer_name || ' ' || typed_address) LIKE ${pattern}
+  OR customer_id = ANY (ARRAY(SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE ${pattern}))
+  OR site_id = ANY (ARRAY(SELECT id FROM sites WHERE company_id = $1 AND search_text LIKE ${pattern}))`;
 
 export function listJobs(db, companyId, { status, assignedUserId, search, after }) {
   const params = [companyId];
@@ -45,7 +47,7 @@ export function listJobs(db, companyId, { status, assignedUserId, search, after 
   const condition = [
     status === "unlocked" ? IS_UNLOCKED : equals("status", status),
     equals("assigned_user_id", assignedUserId),
-    containsWords(SEARCH_TEXT, search, params),
+    matchEveryWord(search, params, matchJobWord),
   ].join(" AND ");
   return selectJobPage(db, companyId, { anyOf: [condition], params: params.slice(1), descending: true, after });
 }
