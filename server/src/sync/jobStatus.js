@@ -1,19 +1,25 @@
 import { deriveProgress } from "@voltdocket/domain/jobs";
 import { loadJobs } from "./recordTables.js";
 
-/** Those of the jobs whose records now give another status, with that status filled in. */
+/** Returns `{ id, status, completedAt }` for those of `jobIds` whose records now give another status. */
 export async function findJobsWithNewStatus(tx, companyId, jobIds) {
-  // Most changes add to an unsigned job that is already in progress. Its records need not be read.
-  const candidates = await tx.all(
-    `SELECT id FROM jobs
-     WHERE id = ANY ($1) AND status NOT IN ('exported', 'invoiced') AND (
-       EXISTS (SELECT FROM work_reports WHERE job_id = jobs.id)
-       OR (status = 'open') = EXISTS (SELECT FROM record_changes WHERE job_id = jobs.id AND id <> jobs.id AND NOT deleted))`,
+  const jobs = await tx.all(
+    `SELECT id, status, EXISTS (SELECT FROM work_reports WHERE job_id = jobs.id) AS has_report,
+       EXISTS (SELECT FROM record_changes WHERE job_id = jobs.id AND id <> jobs.id AND NOT deleted) AS has_records
+     FROM jobs WHERE id = ANY ($1) AND status NOT IN ('exported', 'invoiced')`,
     [jobIds],
   );
-  const ids = candidates.map((job) => job.id);
-  return (await loadJobs(tx, companyId, ids)).flatMap(({ job, records }) => {
+  // Without a report the status depends only on whether records exist, so they need not be loaded.
+  const unsignedUpdates = jobs
+    .filter((job) => !job.hasReport)
+    .flatMap((job) => {
+      const status = job.hasRecords ? "in_progress" : "open";
+      return status === job.status ? [] : { id: job.id, status, completedAt: null };
+    });
+  const signedIds = jobs.filter((job) => job.hasReport).map((job) => job.id);
+  const signedUpdates = (await loadJobs(tx, companyId, signedIds)).flatMap(({ job, records }) => {
     const { status, completedAt } = deriveProgress(job, records);
-    return status === job.status && completedAt === job.completedAt ? [] : { ...job, status, completedAt };
+    return status === job.status && completedAt === job.completedAt ? [] : { id: job.id, status, completedAt };
   });
+  return [...unsignedUpdates, ...signedUpdates];
 }

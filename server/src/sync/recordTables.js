@@ -1,4 +1,4 @@
-import { toColumnName } from "@voltdocket/domain/columns";
+import { toFieldName } from "@voltdocket/domain/columns";
 import { JOB_ENTITIES, RECORD_KINDS } from "@voltdocket/domain/records";
 
 const JOB_NAMES = {
@@ -40,7 +40,7 @@ const knownColumns = new Map();
 async function columnsOf(tx, table) {
   if (!knownColumns.has(table)) {
     const rows = await tx.all(
-      `SELECT quote_ident(attname) AS name FROM pg_attribute
+      `SELECT attname AS name FROM pg_attribute
        WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped AND attgenerated = ''`,
       [table],
     );
@@ -55,10 +55,15 @@ async function columnsOf(tx, table) {
 /** Inserts or replaces whole rows in one statement. The table's columns decide which fields are kept. */
 export async function upsertRows(tx, companyId, table, records) {
   if (records.length === 0) return;
-  const columns = await columnsOf(tx, table);
-  const rows = records.map((record) =>
-    Object.fromEntries(Object.entries({ ...record, companyId }).map(([field, value]) => [toColumnName(field), value])),
-  );
+  const columnNames = await columnsOf(tx, table);
+  const fieldNames = columnNames.map(toFieldName);
+  const rows = records.map((record) => {
+    const row = {};
+    columnNames.forEach((name, index) => (row[name] = record[fieldNames[index]]));
+    row.company_id = companyId;
+    return row;
+  });
+  const columns = columnNames.map((name) => `"${name}"`);
   const written = await tx.run(
     `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(null::${table}, $1)
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}
