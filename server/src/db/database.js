@@ -17,8 +17,9 @@ const UNAVAILABLE_CODE = /^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|EAI_AGA
 // The driver gives its own connection errors no code.
 const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
 
-export const isDatabaseUnavailable = ({ code, message }) =>
-  UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
+// The Unix socket of a stopped PostgreSQL gives ENOENT, which only `syscall` distinguishes from a missing file.
+export const isDatabaseUnavailable = ({ code, message, syscall }) =>
+  syscall === "connect" || UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 
 function queriesOn(client) {
   async function all(sql, params) {

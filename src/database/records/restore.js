@@ -1,6 +1,6 @@
 import { ENTITIES, isLive, isSameContent, jobIdOf, RECORD_KINDS } from "@voltdocket/domain/records";
 import { refreshJobStatus } from "./jobStatus.js";
-import { addOp, dropOpsOf, latestEdit, opsOf } from "./queue.js";
+import { addOp, dropOpsOf, latestEdit, opsOf, retryFailedOp } from "./queue.js";
 import { acceptVersions, unknownRecord } from "./serverVersions.js";
 import { LIST } from "./tables.js";
 
@@ -37,16 +37,20 @@ const isNewerThanBackup = (known, theirs, restoredTo) =>
 
 const isSentOrder = (entity, record) => entity === "materialOrder" && isLive(record) && record.status !== "draft";
 
-/** Replaces the record's ops by a failed one, which the Sync tab offers to send again. */
+/**
+ * Replaces the record's ops by a failed one, which the Sync tab offers to resend. If `theirs` is newer than `known`,
+ * resending would overwrite it unseen. The op is then pending with rev 0, which the server answers with a conflict.
+ */
 async function offerAgain(tx, { entity, known, theirs, lostRecord, isSendLost }) {
   const ops = await opsOf(tx, theirs.id);
-  const record = latestEdit(ops) ?? lostRecord;
-  const failure = { rev: theirs.rev, problem: LOST };
+  // A tombstone has no fields by which the Sync tab could name the record.
+  const record = latestEdit(ops) ?? (lostRecord?.deleted ? { ...theirs, ...lostRecord } : lostRecord);
+  const opState = theirs.updatedAt > known.updatedAt ? { rev: 0 } : { rev: theirs.rev, problem: LOST };
   await dropOpsOf(tx, theirs.id);
   const asDraft = entity === "materialOrder" && { status: "draft", sentAt: null, confirmedAt: null };
-  if (record) await addOp(tx, { entity, record: { ...record, ...asDraft }, ...failure });
+  if (record) await addOp(tx, { entity, record: { ...record, ...asDraft }, ...opState });
   if (isSendLost || ops.some(({ op }) => op === "send")) {
-    await addOp(tx, { entity, record: record ?? known, op: "send", ...(record ? { rev: null } : failure) });
+    await addOp(tx, { entity, record: record ?? known, op: "send", ...(record ? { rev: null } : opState) });
   }
 }
 
@@ -79,4 +83,17 @@ export async function applyRestoreChecks(tx, checks, { records, missingFileIds, 
   const lostNoticeIds = lostNotices.map((notice) => notice.id);
   await tx.remove("notices", lostNoticeIds);
   await tx.remove("restore_checks", ids);
+}
+
+/**
+ * Requeues the lost ops of those `recordIds` that another device has written since they were offered.
+ * Equal content is then confirmed, and different content becomes a conflict.
+ */
+export async function requeueOutdatedLostOps(tx, recordIds) {
+  const outdatedIds = await tx.values(
+    `SELECT record_id FROM ops JOIN server_copies AS copy ON copy.id = record_id
+     WHERE record_id IN ${LIST} AND problem ->> 'code' = ? AND copy.record ->> 'rev' <> ops.rev`,
+    [recordIds, LOST.code],
+  );
+  for (const recordId of outdatedIds) await retryFailedOp(tx, recordId);
 }

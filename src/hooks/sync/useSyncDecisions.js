@@ -22,7 +22,12 @@ export function useSyncDecisions() {
     },
 
     preferMine(item) {
-      const options = { message: t("sync.conflict.usedMine"), staysHere: true, canUndo: !item.wasToBeSent };
+      const options = {
+        message: t("sync.conflict.usedMine"),
+        staysHere: true,
+        canUndo: !item.wasToBeSent,
+        onUndone: () => items.reopen(item.id),
+      };
       return items.preferMine(item, (changes) => saveRecords(changes, options));
     },
 
