@@ -65,6 +65,10 @@ export class Device {
     this.taps += 1;
   }
 
+  async tapAll(...targets) {
+    for (const target of targets) await this.tap(target);
+  }
+
   async countTaps(task) {
     const before = this.taps;
     await task();

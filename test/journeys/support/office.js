@@ -17,6 +17,7 @@ export async function officeOf(company) {
     addCustomer: (customer) => addCustomer(api, { ...BAKERY, ...customer }),
     /** For the company's technician, at a new site and already due, unless `plan` says otherwise. */
     assignJob: (plan) => addJob(api, { assignedUserId: company.technician.id, ...plan }),
+    getJob: (jobId) => api.get(`/office/jobs/${jobId}`),
 
     async releaseCatalogue({
       supplier = "Example wholesale",
