@@ -27,6 +27,7 @@ const project = (platform, testMatch) => ({
 });
 
 export default {
-  testTimeout: 120_000,
+  // With a cold cache, the first test also transforms all of React Native.
+  testTimeout: 300_000,
   projects: [project("android", "**/*.test.{js,jsx}"), project("ios", "phone/*.test.{js,jsx}")],
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import App from "@/App";
@@ -8,24 +9,21 @@ import { createTestDevice } from "./testDevice";
 
 configure({ asyncUtilTimeout: 20_000 });
 
-async function signIn(device, { role = "technician", licence = { state: "licensed", trialEndsAt: null } }) {
-  const reply = {
+export function createSignInReply({ role = "technician", licence = { state: "licensed", trialEndsAt: null } } = {}) {
+  return {
     token: "token",
     refreshToken: "refresh token",
-    user: { id: device.randomId(), displayName: "Tom Weber", role, login: "tom@example.com" },
-    company: { id: device.randomId(), name: "Bright Electrical" },
-    device: { id: device.randomId(), code: "B" },
+    user: { id: randomUUID(), displayName: "Tom Weber", role, login: "tom@example.com" },
+    company: { id: randomUUID(), name: "Bright Electrical" },
+    device: { id: randomUUID(), code: "B" },
     licence,
   };
-  const account = await openAccount(device, { send: async () => reply });
-  await account.signIn({});
-  return account;
 }
 
-/** Mounts the whole app on a device, as after a restart if the device has run it before. */
-export async function startApp(device) {
-  render(<App device={device} />);
-  await screen.findAllByRole("button");
+async function signIn(device, options) {
+  const account = await openAccount(device, { send: async () => createSignInReply(options) });
+  await account.signIn({});
+  return account;
 }
 
 /**
@@ -42,7 +40,8 @@ export async function renderApp({ path, seed, role, licence, ...deviceOptions } 
     add("job", { title: "Kitchen rewiring", plannedDate: localDate(new Date()), ...customer, ...fields });
   const seeded = await seed?.({ ...workspace, add, addJob });
 
-  await startApp(device);
+  render(<App device={device} />);
+  await screen.findAllByRole("button");
   if (path) await goTo(typeof path === "function" ? path(seeded) : path);
   return { device, seeded, records: workspace.records };
 }
@@ -57,11 +56,4 @@ export async function tap(name) {
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));
-}
-
-/** Taps `name` and answers the date or time picker that opens. */
-export async function pick(name, date) {
-  await tap(name);
-  const picker = await screen.findByTestId("datePicker");
-  await act(async () => void fireEvent(picker, "pick", new Date(date)));
 }

@@ -4,8 +4,6 @@ import { View } from "react-native";
 import { scribble } from "../../support/sampleReport.js";
 import { openSqlite } from "../../support/sqlite.js";
 
-const DatePicker = (props) => <View testID="datePicker" {...props} />;
-
 function SignaturePad({ ref, label, onDraw }) {
   useImperativeHandle(ref, () => ({ clear: () => {}, read: async () => scribble() }));
   return <View testID="signaturePad" aria-label={label} onDraw={onDraw} />;
@@ -50,7 +48,6 @@ export function createTestDevice({ language = "en", ...overrides } = {}) {
     sharing: { share: jest.fn(async () => {}) },
     haptics: { confirm: jest.fn(async () => {}) },
     notifications: { askPermission: jest.fn(async () => {}), notify: jest.fn(async () => {}) },
-    DatePicker,
     SignaturePad,
     ...overrides,
   };
