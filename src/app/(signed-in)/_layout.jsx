@@ -11,15 +11,17 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 const JOB_FRAME = { strip: <RunningStrip /> };
 
-const withFrame = ({ route, children }) =>
-  route.name.startsWith("jobs/") ? <FrameContext value={JOB_FRAME}>{children}</FrameContext> : children;
+function renderScreenLayout({ route, children }) {
+  const showsTimer = route.name.startsWith("jobs/") || route.name.startsWith("orders/");
+  return showsTimer ? <FrameContext value={JOB_FRAME}>{children}</FrameContext> : children;
+}
 
 function Screens() {
   const { colors } = useTheme();
   useMissingPdfs();
   return (
     <Stack
-      screenLayout={withFrame}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
     />
   );

@@ -19,9 +19,10 @@ export default function ReadingList({ job, records }) {
           title={reading.circuit}
           detail={`${t(`readings.kinds.${reading.kind}`)} ${format.reading(reading)}`}
           onPress={onPress}
-        >
-          <Pill tone={VERDICT_TONES[verdictOf(reading)]} label={t(`readings.verdicts.${verdictOf(reading)}`)} />
-        </Row>
+          trailing={
+            <Pill tone={VERDICT_TONES[verdictOf(reading)]} label={t(`readings.verdicts.${verdictOf(reading)}`)} />
+          }
+        />
       )}
     />
   );

@@ -3,17 +3,23 @@ import Icon from "./Icon";
 import Tappable from "./Tappable";
 import Text from "./Text";
 
-export default function Checkbox({ label, detail, value, onChange, ...props }) {
+const ICONS_BY_ROLE = {
+  checkbox: { checked: "checkbox-marked", unchecked: "checkbox-blank-outline" },
+  radio: { checked: "radiobox-marked", unchecked: "radiobox-blank" },
+};
+
+export default function Checkbox({ role = "checkbox", label, detail, value, onChange, ...props }) {
+  const icons = ICONS_BY_ROLE[role];
   return (
     <Tappable
-      role="checkbox"
+      role={role}
       aria-checked={Boolean(value)}
       radius={8}
       onPress={() => onChange(!value)}
       className="flex-row items-center gap-3 py-1"
       {...props}
     >
-      <Icon name={value ? "checkbox-marked" : "checkbox-blank-outline"} size={30} />
+      <Icon name={value ? icons.checked : icons.unchecked} size={30} />
       <View className="flex-1">
         <Text>{label}</Text>
         {detail ? (

@@ -5,7 +5,7 @@ import Text from "./Text";
 export default function Fact({ label, value }) {
   if (value == null || value === "") return null;
   return (
-    <View>
+    <View className="max-w-full">
       <Text variant="small" color="muted">
         {label}
       </Text>

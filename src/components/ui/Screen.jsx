@@ -50,6 +50,8 @@ export default function Screen({
   const othersScroll = scrolls && (isKeyboardUp || isCramped);
   const header = { title, subtitle, action: headerAction };
   const isTitleFixed = room >= MIN_WIDTH_FOR_FIXED_TITLE;
+  // While the user types in a pinned search field, the results need the remaining height.
+  const hasInlineHeader = !isTitleFixed && !(pinned && isKeyboardUp);
 
   return (
     <ScreenInputsContext value={screenInputs}>
@@ -57,7 +59,7 @@ export default function Screen({
         <Header {...(isTitleFixed && header)} onBack={onBack ?? (hasBack ? goBack : undefined)} />
         {!isKeyboardUp && strip}
         {pinned && <Column className="gap-3 px-4 pt-4">{pinned}</Column>}
-        <InlineHeaderContext value={isTitleFixed ? null : header}>
+        <InlineHeaderContext value={hasInlineHeader ? header : null}>
           {scrolls ? (
             <ScrollView ref={screenInputs.attachScrollView} className="flex-1" keyboardShouldPersistTaps="handled">
               <Column

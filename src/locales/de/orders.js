@@ -10,8 +10,8 @@ export default {
     title: "Was brauchen Sie?",
     summary: {
       zero: "%{first}",
-      one: "%{first} und 1 weiterer Artikel",
-      other: "%{first} und %{count} weitere Artikel",
+      one: "%{first}\nund 1 weiterer Artikel",
+      other: "%{first}\nund %{count} weitere Artikel",
     },
     ordered: "%{amount} in dieser Bestellung",
     addUsed: "Verbrauch übernehmen",

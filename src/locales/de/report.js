@@ -29,7 +29,7 @@ export default {
   technicianSignature: "Unterschrift Monteur",
   absentBecause: "Kunde nicht vor Ort: %{reason}",
   preview: {
-    sign: "Unterschreiben",
+    sign: "Unterschrift holen",
     goOn: "Weiter unterschreiben",
     waiting: "Es fehlt nur noch Ihre Unterschrift.",
     changed: "Der Auftrag wurde geändert. Der Bericht braucht eine neue Unterschrift.",
@@ -55,7 +55,7 @@ export default {
   },
   pad: {
     label: "Feld für die Unterschrift von %{name}",
-    hint: "Hier unterschreiben",
+    hint: "Unterschrift hier",
     confirm: "Bestätigen",
     finish: "Abschließen",
   },

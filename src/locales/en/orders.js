@@ -8,7 +8,7 @@ export default {
   delivery: { label: "Deliver to", typeIn: "Another address" },
   lines: {
     title: "What do you need?",
-    summary: { zero: "%{first}", one: "%{first} and 1 more", other: "%{first} and %{count} more" },
+    summary: { zero: "%{first}", one: "%{first}\nand 1 more article", other: "%{first}\nand %{count} more articles" },
     ordered: "%{amount} on this order",
     addUsed: "Add what this job used",
     usedAdded: "The job’s material was added",
