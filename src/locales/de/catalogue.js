@@ -1,15 +1,14 @@
 export default {
   search: "Artikel suchen",
-  import: "Katalog importieren",
+  import: "Katalog einlesen",
   none: "Noch kein Katalog",
-  noneHint:
-    "Importieren Sie die DATANORM-Datei oder Preisliste Ihres Großhändlers, oder legen Sie einzelne Artikel an.",
+  noneHint: "Lesen Sie die DATANORM-Datei oder Preisliste Ihres Großhändlers ein, oder legen Sie einzelne Artikel an.",
   notFound: "Kein Artikel gefunden",
   notFoundHint: "Versuchen Sie es mit der Artikelnummer, der EAN oder einem Wortteil.",
-  waiting: "Ihre Änderungen kommen erst mit der Freigabe auf die Geräte.",
+  waiting: "Ihre Änderungen kommen erst mit der Freigabe auf die Handys.",
   toRelease: "Zur Freigabe",
   imports: {
-    title: "Laufende Importe",
+    title: "Noch nicht fertig",
     states: {
       reading: "Dateien werden gelesen",
       checked: "Wartet auf Ihre Prüfung",
@@ -20,9 +19,9 @@ export default {
   suppliers: {
     title: "Lieferanten",
     articleCount: { zero: "Keine Artikel", one: "1 Artikel", other: "%{number} Artikel" },
-    imported: "importiert am %{date}",
+    imported: "eingelesen am %{date}",
     none: "Noch keine Artikel",
-    noneHint: "Importieren Sie die Datei dieses Lieferanten, oder legen Sie einen Artikel an.",
+    noneHint: "Lesen Sie die Datei dieses Lieferanten ein, oder legen Sie einen Artikel an.",
     rename: "Name ändern",
     renameTitle: "Name ändern",
     name: "Name des Lieferanten",
@@ -51,9 +50,9 @@ export default {
     current: "Version %{version}",
     releasedAt: "Freigegeben am %{when}",
     never: "Noch nichts freigegeben",
-    neverHint: "Kunden, Baustellen und Artikel kommen erst mit Ihrer Freigabe auf die Geräte.",
-    allOut: "Alles ist freigegeben. Die Geräte erhalten es beim nächsten Abgleich.",
-    empty: "Legen Sie zuerst Kunden an, oder importieren Sie einen Katalog.",
+    neverHint: "Kunden, Baustellen und Artikel kommen erst mit Ihrer Freigabe auf die Handys.",
+    allOut: "Alles ist freigegeben. Die Handys erhalten es beim nächsten Abgleich.",
+    empty: "Legen Sie zuerst Kunden an, oder lesen Sie einen Katalog ein.",
     waiting: "Wartet auf Freigabe",
     kinds: {
       customers: "Kunden",
@@ -68,8 +67,8 @@ export default {
     start: "Version %{version} freigeben",
     question: "Version %{version} freigeben?",
     consequence: {
-      one: "Jedes Gerät erhält diese Änderung beim nächsten Abgleich.",
-      other: "Jedes Gerät erhält diese %{number} Änderungen beim nächsten Abgleich.",
+      one: "Jedes Handy erhält diese Änderung beim nächsten Abgleich.",
+      other: "Jedes Handy erhält diese %{number} Änderungen beim nächsten Abgleich.",
     },
     confirm: "Jetzt freigeben",
     running: "Version %{version} wird freigegeben",

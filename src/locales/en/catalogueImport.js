@@ -21,6 +21,7 @@ export default {
     check: "Check the files",
   },
   files: {
+    none: "No file chosen yet",
     remove: "Remove",
     removeNamed: "Remove %{name}",
     sending: "Sending: %{percent}%. Please keep this screen open.",
@@ -88,9 +89,10 @@ export default {
   columns: {
     title: "Match the columns",
     notRecognised: "The headings were not recognised",
-    preview: "How %{fileName} begins",
+    preview: "The columns of %{fileName}",
+    hidden: { one: "1 more column can be chosen below.", other: "%{count} more columns can be chosen below." },
     question: "What is in which column?",
-    none: "Not in the file",
+    none: "No column",
     empty: "(empty)",
     more: "More columns",
     done: "Check again",

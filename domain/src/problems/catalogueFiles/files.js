@@ -90,8 +90,8 @@ export default {
     de: "In welcher Spalte steht der Name des Kunden?",
   },
   whichPriceColumn: {
-    en: "The list has several prices: %{headings}. Which is the list price without VAT?",
-    de: "Die Liste hat mehrere Preise: %{headings}. Welcher ist der Listenpreis ohne Mehrwertsteuer?",
+    en: "The list has several prices. Which is the list price without VAT?",
+    de: "Die Liste hat mehrere Preise. Welcher ist der Listenpreis ohne MwSt.?",
   },
   whichDecimalMark: {
     en: "The price %{value} in line %{line} can be read in two ways. Which is meant?",

@@ -40,6 +40,5 @@ export function findPriceColumnQuestion(table, columns) {
     heading: table.headings[column],
     example: table.sampleRows.map(({ cells }) => cells[column]).find((cell) => /\d/.test(cell)) ?? "",
   }));
-  const headings = candidates.map(({ heading }) => heading).join(", ");
-  return { option: "priceColumn", code: "whichPriceColumn", params: { headings, candidates } };
+  return { option: "priceColumn", code: "whichPriceColumn", params: { candidates } };
 }

@@ -4,7 +4,7 @@ import { useWording } from "@/contexts/WordingContext";
 import { useArticleSearch, useCurrency, useSuppliers } from "@/hooks/catalogue/useOfficeCatalogue";
 import OfficeArticleRow from "./OfficeArticleRow";
 
-export default function ArticleList({ search, supplierId }) {
+export default function ArticleList({ search, supplierId, header }) {
   const { t } = useWording();
   const currency = useCurrency();
   const hasSeveralSuppliers = useSuppliers().data?.length > 1;
@@ -12,6 +12,7 @@ export default function ArticleList({ search, supplierId }) {
   return (
     <List
       divided
+      header={header}
       query={useArticleSearch(search, supplierId)}
       renderItem={(article) => (
         <OfficeArticleRow article={article} currency={currency} namesSupplier={hasSeveralSuppliers && !supplierId} />

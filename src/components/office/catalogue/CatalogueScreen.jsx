@@ -1,46 +1,51 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import ButtonRow from "@/components/ui/ButtonRow";
 import Screen from "@/components/ui/Screen";
 import SearchField from "@/components/ui/SearchField";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import { NEW } from "@/utils/routes";
 import ArticleList from "./ArticleList";
 import { articleRoute, newImportRoute } from "./catalogueRoutes";
 
-/** Searches all articles, or one supplier's. Any `children` stand in for the list until something is typed. */
-export default function CatalogueScreen({ supplierId, children, ...screen }) {
+/** Searches all articles, or those of `supplierId`. `children` replace the list while the search is empty. */
+export default function CatalogueScreen({ supplierId, children, ...screenProps }) {
   const { t } = useWording();
+  const { isCramped } = useLayout();
   const [search, setSearch] = useState("");
-  const showsArticles = !children || search.trim() !== "";
+  const isSearching = search.trim() !== "";
+  const showsArticles = !children || isSearching;
+
+  const importAction = {
+    icon: "file-upload-outline",
+    label: t("catalogue.import"),
+    onPress: () => router.navigate(newImportRoute(supplierId)),
+  };
+  const addAction = {
+    icon: "plus",
+    label: t("catalogue.article.add"),
+    onPress: () => router.navigate(articleRoute(NEW, supplierId)),
+  };
+  // With large text, fixed buttons would leave no height for the list.
+  const hasFixedActions = !(isCramped && showsArticles);
 
   return (
     <Screen
-      scrolls={false}
+      scrolls={!showsArticles}
       ground={showsArticles ? "card" : "page"}
-      mainAction={{
-        icon: "file-upload-outline",
-        label: t("catalogue.import"),
-        onPress: () => router.navigate(newImportRoute(supplierId)),
-      }}
-      otherActions={[
-        {
-          icon: "plus",
-          label: t("catalogue.article.add"),
-          onPress: () => router.navigate(articleRoute(NEW, supplierId)),
-        },
-      ]}
-      {...screen}
+      pinned={<SearchField label={t("catalogue.search")} value={search} onChangeText={setSearch} />}
+      {...(hasFixedActions && { mainAction: importAction, otherActions: [addAction] })}
+      {...screenProps}
     >
-      <View className="px-4 pt-4">
-        <SearchField label={t("catalogue.search")} value={search} onChangeText={setSearch} />
-      </View>
       {showsArticles ? (
-        <ArticleList search={search.trim()} supplierId={supplierId} />
+        <ArticleList
+          search={search.trim()}
+          supplierId={supplierId}
+          header={!hasFixedActions && !isSearching && <ButtonRow actions={[importAction, addAction]} />}
+        />
       ) : (
-        <ScrollView className="flex-1" keyboardShouldPersistTaps="handled">
-          <View className="gap-3 p-4">{children}</View>
-        </ScrollView>
+        children
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import { supplierRoute } from "./catalogueRoutes";
 import CatalogueScreen from "./CatalogueScreen";
@@ -6,6 +7,7 @@ import { describeSupplier } from "./describeSupplier";
 
 export default function SupplierArticles({ supplier }) {
   const wording = useWording();
+  const { isWide } = useLayout();
   const rename = {
     icon: "pencil-outline",
     label: wording.t("catalogue.suppliers.rename"),
@@ -15,7 +17,7 @@ export default function SupplierArticles({ supplier }) {
     <CatalogueScreen
       supplierId={supplier.id}
       title={supplier.name}
-      subtitle={describeSupplier(supplier, wording)}
+      subtitle={isWide ? describeSupplier(supplier, wording) : undefined}
       headerAction={rename}
     />
   );

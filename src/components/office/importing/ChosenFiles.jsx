@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Button from "@/components/ui/Button";
+import EmptyState from "@/components/ui/EmptyState";
 import Progress from "@/components/ui/Progress";
 import Row from "@/components/ui/Row";
 import RowCard from "@/components/ui/RowCard";
@@ -17,7 +18,11 @@ export default function ChosenFiles({ label, hint, moreLabel, uploads }) {
   return (
     <View className="gap-2">
       <Text variant="strong">{label}</Text>
-      <Text color="muted">{hint}</Text>
+      {chosen.length === 0 && (
+        <View className="rounded-2xl bg-page px-2">
+          <EmptyState icon="file-upload-outline" title={t("catalogueImport.files.none")} message={hint} />
+        </View>
+      )}
       <RowCard>
         {chosen.map(({ id, file }) => (
           <Row

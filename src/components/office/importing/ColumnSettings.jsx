@@ -4,29 +4,20 @@ import Select from "@/components/ui/Select";
 import { useWording } from "@/contexts/WordingContext";
 import Setting from "./Setting";
 import SettingsCard from "./SettingsCard";
+import { listColumns } from "./tableColumns";
 
-const EXAMPLES = 3;
-
-/** A, B … Z, AA, as in a spreadsheet. */
-const letterOf = (column) =>
-  (column >= 26 ? letterOf(Math.floor(column / 26) - 1) : "") + String.fromCharCode(65 + (column % 26));
+const EXAMPLE_COUNT = 3;
 
 /** Which column holds each of `fields`. Those that are neither `mainFields` nor matched wait behind a button. */
 export default function ColumnSettings({ table, fields, mainFields, columns, onChange }) {
   const { t } = useWording();
   const [shown, setShown] = useState(() => fields.filter((field) => mainFields.includes(field) || field in columns));
-  const examplesOf = (column) =>
-    table.rows
-      .map(({ cells }) => cells[column])
-      .filter(Boolean)
-      .slice(0, EXAMPLES);
-
-  const width = Math.max(table.headings.length, ...table.rows.map(({ cells }) => cells.length));
+  const tableColumns = listColumns(table);
   const options = [
     { value: undefined, label: t("catalogueImport.columns.none") },
-    ...Array.from({ length: width }, (_, column) => ({
-      value: column,
-      label: `${letterOf(column)}: ${table.headings[column] || examplesOf(column)[0] || t("catalogueImport.columns.empty")}`,
+    ...tableColumns.map(({ index, letter, heading, examples }) => ({
+      value: index,
+      label: `${letter}: ${heading || examples[0] || t("catalogueImport.columns.empty")}`,
     })),
   ];
 
@@ -54,7 +45,7 @@ export default function ColumnSettings({ table, fields, mainFields, columns, onC
           options={options}
           value={columns[field]}
           onChange={(column) => match(field, column)}
-          example={examplesOf(columns[field]).join(" · ")}
+          example={tableColumns[columns[field]]?.examples.slice(0, EXAMPLE_COUNT).join(" · ")}
         />
       ))}
     </SettingsCard>

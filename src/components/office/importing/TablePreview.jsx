@@ -1,30 +1,38 @@
-import { Fragment } from "react";
+import { View } from "react-native";
 import Card from "@/components/ui/Card";
-import Divider from "@/components/ui/Divider";
 import Text from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
+import { listColumns } from "./tableColumns";
 
-const MOST_CELLS = 10;
+const MAX_COLUMN_COUNT = 12;
 
-function inOneLine(cells) {
-  const filled = cells.filter(Boolean);
-  return (filled.length > MOST_CELLS ? [...filled.slice(0, MOST_CELLS), "…"] : filled).join("  |  ");
-}
-
-/** The top of the file as it is being read. Rows wrap, so that nothing needs a sideways swipe. */
+/** The file's first columns with example values. Columns wrap, so that no horizontal swipe is needed. */
 export default function TablePreview({ fileName, table }) {
   const { t } = useWording();
-  const { isWide } = useLayout();
+  const rows = table.rows.slice(0, useLayout().isWide ? 2 : 1);
+  const columns = listColumns(table).filter(({ heading, examples }) => heading || examples.length > 0);
+  const hiddenCount = columns.length - MAX_COLUMN_COUNT;
+
   return (
     <Card title={t("catalogueImport.columns.preview", { fileName })}>
-      {table.headings.length > 0 && <Text variant="label">{inOneLine(table.headings)}</Text>}
-      {table.rows.slice(0, isWide ? 3 : 2).map(({ line, cells }) => (
-        <Fragment key={line}>
-          <Divider />
-          <Text variant="small">{inOneLine(cells)}</Text>
-        </Fragment>
-      ))}
+      <View className="flex-row flex-wrap gap-2">
+        {columns.slice(0, MAX_COLUMN_COUNT).map(({ index, letter, heading }) => (
+          <View key={letter} className="max-w-full overflow-hidden rounded-lg border border-divider">
+            <View className="bg-soft px-2.5 py-1">
+              <Text variant="label">{heading ? `${letter}: ${heading}` : letter}</Text>
+            </View>
+            <View className="px-2.5 py-1">
+              <Text variant="small">{rows.map(({ cells }) => cells[index]).join("\n")}</Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      {hiddenCount > 0 && (
+        <Text variant="small" color="muted">
+          {t("catalogueImport.columns.hidden", { count: hiddenCount })}
+        </Text>
+      )}
     </Card>
   );
 }

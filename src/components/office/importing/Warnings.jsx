@@ -3,21 +3,27 @@ import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { useWording } from "@/contexts/WordingContext";
 
-/** What concerns a whole file stands out. What concerns some of its rows is listed quietly. */
+// These apply to single rows, but usually mean that the whole file is misread.
+const PROMINENT_ROW_WARNINGS = ["pricesJump", "strangeCharacters"];
+
+const isProminent = ({ code, params }) => !("count" in params) || PROMINENT_ROW_WARNINGS.includes(code);
+
+/** Warnings about a whole file are banners. Warnings that count rows share one card. */
 export default function Warnings({ warnings }) {
   const { t, format, describe } = useWording();
-  const ofRows = warnings.filter(({ params }) => "count" in params);
-  const ofFiles = warnings.filter((warning) => !ofRows.includes(warning));
+  const minorWarnings = warnings.filter((warning) => !isProminent(warning));
+  const describeWarning = ({ code, params }) =>
+    describe({ code, params: "count" in params ? { ...params, count: format.number(params.count) } : params });
 
   return (
     <>
-      {ofFiles.map((warning) => (
-        <Banner key={warning.code} tone="waiting" message={describe(warning)} />
+      {warnings.filter(isProminent).map((warning) => (
+        <Banner key={warning.code} tone="waiting" message={describeWarning(warning)} />
       ))}
-      {ofRows.length > 0 && (
+      {minorWarnings.length > 0 && (
         <Card title={t("catalogueImport.goodToKnow")}>
-          {ofRows.map(({ code, params }) => (
-            <Text key={code}>{describe({ code, params: { ...params, count: format.number(params.count) } })}</Text>
+          {minorWarnings.map((warning) => (
+            <Text key={warning.code}>{describeWarning(warning)}</Text>
           ))}
         </Card>
       )}
