@@ -3,10 +3,10 @@ import { join } from "node:path";
 import { Problem } from "@voltdocket/domain/problem";
 
 const MB = 1024 * 1024;
-const BUCKET_SIZE = MB;
+const BUCKET_SIZE = MB / 4;
 const MAX_BUCKETS = 256;
 const MAX_BUCKET_SIZE = 32 * MB;
-const SPILL_EVERY = 8 * MB;
+const SPILL_EVERY = 4 * MB;
 
 function hash(text) {
   let value = 0x811c9dc5;

@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { Problem } from "@voltdocket/domain/problem";
 
-// A file that needs more ends its own thread, not the server.
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 32 };
+// Exceeding the heap limit ends the thread, not the server. A small young generation keeps the resident memory low.
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 12 };
 
 /** Reading keeps a processor busy for up to a minute. On a thread of its own it delays no request. */
 export async function checkInThread(databaseUrl, row, { signal, onProgress }) {
