@@ -91,3 +91,15 @@ test("an edit that arrives after the export shows both values and cannot be move
   await tablet.tap("Mark as dealt with");
   await tablet.see("Nothing needs you now");
 });
+
+test("Undo brings back a late entry that was marked as dealt with", async ({ desk, tablet }) => {
+  const { job } = await exportSignedJob(desk);
+  await addTime(desk.phone, job, "13:00", "13:25");
+  await desk.phone.syncFully();
+
+  await openSection(tablet, "Needs the office");
+  await tablet.tap("Mark as dealt with");
+  await tablet.see("Nothing needs you now");
+  await tablet.tap("Undo");
+  await tablet.see("Added after the export");
+});

@@ -47,7 +47,8 @@ test.describe("an unlicensed company", () => {
   test("a licence from the admin command removes the banner", async ({ server, company, tablet }) => {
     await tablet.see(UNLICENSED_BANNER);
     await runAdmin(server.databaseUrl, "licence", "grant", company.id);
-    await openSection(tablet, "Licence");
+    await openSection(tablet, "Company and licence");
+    await tablet.tap("Licence");
     await tablet.see("Jobs reach every phone, and export is open.");
     await tablet.seeNo(UNLICENSED_BANNER);
   });
@@ -68,7 +69,8 @@ test.describe("a company on trial", () => {
     const job = await office.assignJob();
     await server.db.run("UPDATE companies SET trial_ends_at = now() - interval '1 day' WHERE id = $1", [company.id]);
 
-    await openSection(tablet, "Licence");
+    await openSection(tablet, "Company and licence");
+    await tablet.tap("Licence");
     await tablet.see("Your trial has ended. All your data is still here.");
     await expect(tablet.control("Start 30-day trial")).toBeHidden();
     await openSection(tablet, "Jobs");

@@ -1,7 +1,7 @@
 import { toDatanorm } from "../../dev/demo/datanorm.js";
 import { previewPlugins } from "../../dev/server/previewPlugins.js";
 import { readArchive } from "../support/exportArchive.js";
-import { pageTexts } from "../support/pdf.js";
+import { readPdfText } from "../support/pdf.js";
 import { runAdmin } from "../support/processes.js";
 import { startTestServer } from "../support/server.js";
 import * as screens from "./support/officeScreens.js";
@@ -109,7 +109,7 @@ test("a new company goes from the admin command to an invoiced export that match
     const archive = readArchive((await tablet.share("Download")).bytes);
 
     expect(report.bytes.equals(archive.files["reports/report-1001.pdf"])).toBe(true);
-    const reportText = (await pageTexts(report.bytes)).join(" ");
+    const reportText = await readPdfText(report.bytes);
     for (const line of ["Total work 97 min", "Total travel 24 min", "Sheathed cable 12 m", "Socket outlet 3 pieces"]) {
       expect(reportText).toContain(line);
     }

@@ -5,9 +5,9 @@ import { expect, test } from "./support/officeTest.js";
 
 async function createSignedJob(desk, title, signOptions) {
   const job = await desk.assignJob({ title });
-  await addLine(desk.phone, job, { materialId: 1, price: "85.00", priceBasis: 100, priceKind: "list" });
+  const line = await addLine(desk.phone, job);
   await desk.sign(job, signOptions);
-  return job;
+  await desk.api.put(`/office/jobs/${job.id}/prices`, { lineIds: [line.id], unit: "m", price: "85", priceBasis: 100 });
 }
 
 async function chooseGermanFormat(tablet) {

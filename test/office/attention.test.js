@@ -132,3 +132,11 @@ for (const [change, correct] of Object.entries({
     assert.deepEqual([records.materialLine[0].quantity, lateEntries.length], ["12", 1]);
   });
 }
+
+test("a moved late entry cannot be reopened", async (t) => {
+  const { api, phone, job, next, deliver, move } = await exportedBehindItsBack(t);
+  await addLine(phone, job);
+  const [entry] = await deliver();
+  await move(entry, next);
+  await assert.rejects(api.post(`/office/late-entries/${entry.id}/reopen`), { code: "lateEntryAlreadyMoved" });
+});

@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, before, test } from "node:test";
+import { MAX_EXPORT_JOBS } from "@voltdocket/domain/office";
 import { exportJobs as makeExport } from "@voltdocket/server/exports/exportJobs";
 import { ensurePdf } from "../../src/services/report/reportPdf.js";
 import { downloadFile } from "../../src/services/upload.js";
-import { addLine, addTime, addTypedJob } from "../support/fieldWork.js";
+import { addLine, addTime, addTypedJob, signJob } from "../support/fieldWork.js";
 import { openNewDesk } from "../support/officeDesk.js";
-import { addSite } from "../support/officeJobs.js";
+import { addJob, addSite } from "../support/officeJobs.js";
 import { startTestServer } from "../support/server.js";
 
 let server;
@@ -177,4 +178,17 @@ test("no jobs, too many jobs and another company's jobs are refused", async (t) 
   const made = await strangers.exportJobs([theirs]);
   await assert.rejects(exportJobs([theirs], made.id), { code: "notFound" });
   await assert.rejects(api.post("/office/jobs/invoiced", { jobIds: [theirs.id] }), { code: "notFound" });
+});
+
+test("the export queue's first page holds a full export", async (t) => {
+  const { api, company, phone, exportJobs, itemsOf } = await openNewDesk(t, server);
+  const plan = { siteId: (await addSite(api)).id, assignedUserId: company.technician.id };
+  const jobs = [];
+  while (jobs.length <= MAX_EXPORT_JOBS) jobs.push(await addJob(api, plan));
+  await phone.syncFully();
+  for (const job of jobs) await signJob(phone, job.id);
+  await phone.syncFully();
+
+  const { jobIds } = await exportJobs(await itemsOf("export-queue"));
+  assert.equal(jobIds.length, MAX_EXPORT_JOBS);
 });

@@ -11,10 +11,10 @@ export const pageQuery = z.object({ after: id.optional() });
  * order without ties. A row is listed if it meets one of `anyOf`: conditions on the table alone, with `params` from $2.
  */
 export async function selectPage(db, companyId, list) {
-  const { table, keys, select, anyOf = ["true"], params = [], descending = false, after } = list;
+  const { table, keys, select, anyOf = ["true"], params = [], descending = false, after, pageSize = PAGE_SIZE } = list;
   const values = [companyId, ...params];
   const order = keys.map((key) => `${table}.${key} ${descending ? "DESC" : "ASC"}`);
-  const firstRows = `ORDER BY ${order} LIMIT ${PAGE_SIZE + 1}`;
+  const firstRows = `ORDER BY ${order} LIMIT ${pageSize + 1}`;
   const lastSeen = after && `SELECT ${keys} FROM ${table} WHERE company_id = $1 AND id = $${values.push(after)}`;
   const isUnseen = after ? `(${keys}) ${descending ? "<" : ">"} (${lastSeen})` : "true";
   const ids = anyOf
@@ -24,5 +24,5 @@ export async function selectPage(db, companyId, list) {
     `${select} WHERE ${table}.company_id = $1 AND ${table}.id = ANY (ARRAY(${ids})) ${firstRows}`,
     values,
   );
-  return { items: rows.slice(0, PAGE_SIZE), next: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].id : null };
+  return { items: rows.slice(0, pageSize), next: rows.length > pageSize ? rows[pageSize - 1].id : null };
 }

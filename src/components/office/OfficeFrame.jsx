@@ -20,7 +20,8 @@ function SideItem({ section, label, icon, count = 0 }) {
   const { t, format } = useWording();
   const { colors } = useTheme();
   const segments = useSegments();
-  const isCurrent = segments[segments.indexOf("office") + 1] === section;
+  const segment = segments[segments.indexOf("office") + 1];
+  const isCurrent = (segment === "licence" ? "company" : segment) === section;
   const color = isCurrent ? "onPrimary" : "ink";
 
   function open() {

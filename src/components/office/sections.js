@@ -9,5 +9,4 @@ export const OFFICE_SECTIONS = Object.entries({
   export: "file-export-outline",
   team: "cellphone",
   company: "domain",
-  licence: "certificate-outline",
 });

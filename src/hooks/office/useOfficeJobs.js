@@ -72,6 +72,7 @@ export function useOfficeJobActions() {
     settleLateEntry: ({ id }) =>
       act((api) => api.post(`/office/late-entries/${id}/settle`), {
         message: t("office.late.settledNow"),
+        undo: (api) => api.post(`/office/late-entries/${id}/reopen`),
         staysHere: true,
       }),
   };

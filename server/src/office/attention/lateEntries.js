@@ -61,3 +61,18 @@ export async function settleLateEntry(db, companyId, id) {
   );
   if (!found) throw new Problem("notFound");
 }
+
+/** Reverts `settleLateEntry`, unless the entry was moved or a newer open entry for its record supersedes it. */
+export function reopenLateEntry(db, companyId, id) {
+  return changeJobData(db, companyId, async (tx) => {
+    const entry = await tx.get(`${LATE_ENTRIES} AND late.id = $2`, [companyId, id]);
+    if (!entry) throw new Problem("notFound");
+    if (entry.movedToJobNumber) throw new Problem("lateEntryAlreadyMoved");
+    await tx.run(
+      `UPDATE late_entries AS late SET resolved_at = NULL WHERE id = $1 AND NOT EXISTS (
+         SELECT FROM late_entries WHERE resolved_at IS NULL
+           AND (company_id, device_id, record_id) = (late.company_id, late.device_id, late.record_id))`,
+      [id],
+    );
+  });
+}

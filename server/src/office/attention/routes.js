@@ -2,7 +2,7 @@ import { flag, id, unit } from "@voltdocket/domain/fields";
 import { linePriceSchema } from "@voltdocket/domain/office";
 import { z } from "zod";
 import { idParams as params, pageQuery } from "../pages.js";
-import { moveLateEntry, settleLateEntry } from "./lateEntries.js";
+import { moveLateEntry, reopenLateEntry, settleLateEntry } from "./lateEntries.js";
 import { listAttention } from "./list.js";
 import { priceLines } from "./pricing.js";
 
@@ -42,6 +42,15 @@ export async function attentionRoutes(app) {
     described("Marks a late entry as dealt with", { params }),
     async ({ account, params }) => {
       await settleLateEntry(db, account.companyId, params.id);
+      return {};
+    },
+  );
+
+  app.post(
+    "/office/late-entries/:id/reopen",
+    described("Undoes marking a late entry as dealt with", { params }),
+    async ({ account, params }) => {
+      await reopenLateEntry(db, account.companyId, params.id);
       return {};
     },
   );

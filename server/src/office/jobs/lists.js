@@ -1,3 +1,4 @@
+import { MAX_EXPORT_JOBS } from "@voltdocket/domain/office";
 import { matchEveryWord } from "../../masterData/lists.js";
 import { selectPage } from "../pages.js";
 
@@ -56,6 +57,8 @@ export const listExportQueue = (db, companyId, { after }) =>
   selectJobPage(db, companyId, {
     select: jobSummaries(EXPORT_OBSTACLES, UNPRICED_COUNT),
     anyOf: ["status = 'completed'"],
+    // The app preselects the jobs that it has loaded, so the first page must hold a full export.
+    pageSize: MAX_EXPORT_JOBS,
     after,
   });
 

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { inOneLine } from "@/components/office/jobs/inOneLine";
 import { jobRoute } from "@/components/office/jobs/officeRoutes";
 import RecordRow from "@/components/office/jobs/RecordRow";
-import Button from "@/components/ui/Button";
 import Checkbox from "@/components/ui/Checkbox";
 import { goBack } from "@/components/ui/goBack";
 import Heading from "@/components/ui/Heading";
 import List from "@/components/ui/List";
 import Screen from "@/components/ui/Screen";
+import SearchField from "@/components/ui/SearchField";
 import Text from "@/components/ui/Text";
 import { useWording } from "@/contexts/WordingContext";
 import { useOfficeJobActions, useOfficeJobs } from "@/hooks/office/useOfficeJobs";
@@ -17,8 +17,10 @@ import { NEW } from "@/utils/routes";
 export default function MoveLateEntry({ entry }) {
   const { t, format } = useWording();
   const { moveLateEntry } = useOfficeJobActions();
-  const jobs = useOfficeJobs({ status: "unlocked" });
-  const [target, setTarget] = useState(null);
+  const [search, setSearch] = useState("");
+  const jobs = useOfficeJobs({ status: "unlocked", search });
+  const [targetId, setTargetId] = useState(null);
+  const target = jobs.data?.find((job) => job.id === targetId);
 
   async function move() {
     if (await moveLateEntry(entry, target)) goBack();
@@ -27,6 +29,7 @@ export default function MoveLateEntry({ entry }) {
   return (
     <Screen
       title={t("office.late.move")}
+      headerAction={{ icon: "plus", label: t("jobs.new"), onPress: () => router.push(jobRoute(NEW)) }}
       ground="card"
       scrolls={false}
       mainAction={{ label: t("office.late.confirmMove"), disabled: !target, onPress: move }}
@@ -34,12 +37,12 @@ export default function MoveLateEntry({ entry }) {
       <List
         divided
         query={jobs}
-        extraData={target}
+        extraData={targetId}
         header={
           <>
             <RecordRow entity={entry.entity} record={entry.payload} />
             <Heading>{t("office.late.whichJob")}</Heading>
-            <Button icon="plus" label={t("jobs.new")} onPress={() => router.push(jobRoute(NEW))} />
+            <SearchField label={t("jobs.search")} value={search} onChangeText={setSearch} />
           </>
         }
         renderItem={(job) => (
@@ -52,11 +55,11 @@ export default function MoveLateEntry({ entry }) {
               format.date(job.plannedDate),
               t(`jobs.statuses.${job.status}`),
             )}
-            value={job.id === target?.id}
-            onChange={() => setTarget(job)}
+            value={job.id === targetId}
+            onChange={() => setTargetId(job.id)}
           />
         )}
-        empty={<Text color="muted">{t("office.late.noOpenJobs")}</Text>}
+        empty={<Text color="muted">{t(search ? "jobs.noMatch" : "office.late.noOpenJobs")}</Text>}
       />
     </Screen>
   );

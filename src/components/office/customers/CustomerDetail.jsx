@@ -13,6 +13,7 @@ import { customerRoute, siteRoute } from "./customerRoutes";
 export default function CustomerDetail({ customer: { id, name, number, active } }) {
   const { t } = useWording();
   const sites = useOfficeList("/office/sites", { customerId: id });
+  const editCustomer = () => router.navigate(`${customerRoute(id)}/edit`);
   const addSite = () => router.navigate(siteRoute({ customerId: id, id: NEW }));
 
   return (
@@ -22,9 +23,7 @@ export default function CustomerDetail({ customer: { id, name, number, active } 
       ground="card"
       scrolls={false}
       mainAction={{ icon: "plus", label: t("directory.add.site"), onPress: addSite }}
-      otherActions={[
-        { label: t("directory.edit.customer"), onPress: () => router.navigate(`${customerRoute(id)}/edit`) },
-      ]}
+      headerAction={{ icon: "pencil-outline", label: t("directory.edit.customer"), onPress: editCustomer }}
     >
       <List
         divided

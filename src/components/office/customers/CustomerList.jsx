@@ -31,9 +31,11 @@ export default function CustomerList() {
         label: t("directory.add.customer"),
         onPress: () => router.navigate(customerRoute(NEW)),
       }}
-      otherActions={[
-        { label: t("directory.customers.import"), onPress: () => router.navigate("/office/customers/import") },
-      ]}
+      headerAction={{
+        icon: "file-import-outline",
+        label: t("directory.customers.import"),
+        onPress: () => router.navigate("/office/customers/import"),
+      }}
     >
       <List
         divided

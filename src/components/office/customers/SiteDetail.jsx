@@ -13,6 +13,7 @@ import { circuitRoute, siteRoute } from "./customerRoutes";
 export default function SiteDetail({ site }) {
   const { t, format } = useWording();
   const circuits = useOfficeList("/office/circuits", { siteId: site.id });
+  const editSite = () => router.navigate(`${siteRoute(site)}/edit`);
 
   const limitOf = ({ loopImpedanceLimit: limit }) =>
     limit ? t("directory.circuits.upTo", { limit: format.number(limit) }) : t("directory.circuits.noLimit");
@@ -28,7 +29,7 @@ export default function SiteDetail({ site }) {
         label: t("directory.add.circuit"),
         onPress: () => router.navigate(circuitRoute(site, NEW)),
       }}
-      otherActions={[{ label: t("directory.edit.site"), onPress: () => router.navigate(`${siteRoute(site)}/edit`) }]}
+      headerAction={{ icon: "pencil-outline", label: t("directory.edit.site"), onPress: editSite }}
     >
       <List
         divided

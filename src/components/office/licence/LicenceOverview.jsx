@@ -21,7 +21,6 @@ export default function LicenceOverview() {
 
   return (
     <Screen
-      level="section"
       title={t("common.officeSections.licence")}
       mainAction={mayTry && { label: t("team.licence.startTrial", { days: TRIAL_DAYS }), onPress: startTrial }}
     >
