@@ -1,12 +1,12 @@
 import { check } from "@voltdocket/domain/problem";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
-import ButtonRow from "@/components/ui/ButtonRow";
 import Sheet from "@/components/ui/Sheet";
 import { DOUBLE_TAP_MILLIS } from "@/components/ui/Tappable";
 import Text from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import { useHasLasted } from "@/hooks/useHasLasted";
 import Keypad from "./Keypad";
@@ -29,6 +29,7 @@ export default function AmountSheet({
   ...keypad
 }) {
   const { t, describe } = useWording();
+  const { isCramped } = useLayout();
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const [typed, setTyped] = useState("1");
   const [problem, setProblem] = useState(null);
@@ -51,34 +52,47 @@ export default function AmountSheet({
     setProblem(null);
   }
 
-  const actions = [
-    { kind: "main", label: amount ? addLabel(amount) : t("material.add"), isResting, onPress: add },
-    { label: t("common.cancel"), isResting, onPress: onClose },
-  ];
+  const note = problem ? (
+    <Banner tone="bad" message={describe(problem)} />
+  ) : warning ? (
+    <Banner tone="waiting" message={warning} />
+  ) : null;
+  // In a short window the sheet cannot grow, so the note takes the place of the details and the keys stay in view.
+  const replacesDetails = note !== null && !isTall;
+  const isSideBySide = !isTall && !isCramped;
 
   return (
     <Sheet
       title={title}
       onClose={() => isResting || onClose()}
       footer={
-        isTall ? actions.map((action, index) => <Button key={index} {...action} />) : <ButtonRow actions={actions} />
+        <View className={isSideBySide ? "flex-row gap-2" : "gap-2"}>
+          <Button
+            kind="main"
+            label={amount ? addLabel(amount) : t("material.add")}
+            style={isSideBySide && { flex: 1 }}
+            isResting={isResting}
+            onPress={add}
+          />
+          <Button label={t("common.cancel")} isResting={isResting} onPress={onClose} />
+        </View>
       }
     >
-      {children}
-      <Text variant="strong">{question}</Text>
+      {replacesDetails ? (
+        note
+      ) : (
+        <>
+          {children}
+          <Text variant="strong">{question}</Text>
+        </>
+      )}
       <Keypad
         label={question}
         value={typed}
         onChange={type}
         isInvalid={Boolean(problem)}
         isResting={isResting}
-        note={
-          problem ? (
-            <Banner tone="bad" message={describe(problem)} />
-          ) : warning ? (
-            <Banner tone="waiting" message={warning} />
-          ) : null
-        }
+        note={replacesDetails ? null : note}
         {...keypad}
       />
     </Sheet>

@@ -18,7 +18,7 @@ export default function Segments({ label, options, value, onChange }) {
             radius={12}
             onPress={() => onChange(option.value)}
             style={{ flexGrow: 1, backgroundColor: isChosen ? colors.primary : colors.soft }}
-            className="items-center justify-center px-3 py-1"
+            className="items-center justify-center px-1.5 py-1"
           >
             <Text variant="label" color={isChosen ? "onPrimary" : "ink"} className="text-center">
               {option.label}

@@ -1,5 +1,5 @@
 export default {
-  title: "Material hinzufügen",
+  title: "Material erfassen",
   add: "Dazu",
   addAmount: "%{amount} hinzufügen",
   added: "%{amount} hinzugefügt",
