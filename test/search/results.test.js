@@ -51,6 +51,11 @@ describe("repairs", () => {
     assert.deepEqual(corrections, [{ typed: "hvoedsentral", searched: "Hovedsentral" }]);
   });
 
+  test("swapped letters are corrected in a word of three", async () => {
+    const { corrections } = await searchIn(["NYM-J 3x1,5", "NYY-J 3x1,5"], "nmy 3x1,5");
+    assert.deepEqual(corrections, [{ typed: "nmy", searched: "NYM" }]);
+  });
+
   test("a word is found as its consonants", async () => {
     const { corrections } = await searchIn(["PVC ADPTR", "PVC ELBOW"], "pvc adapter");
     assert.deepEqual(corrections, [{ typed: "adapter", searched: "ADPTR" }]);

@@ -4,6 +4,7 @@ import { knownEndings, knownStarts } from "./vocabulary.js";
 
 const ALPHABETS = ["abcdefghijklmnopqrstuvwxyz", "абвгдежзиіклмнопрстуфхцчшщъыьэюя", "αβγδεζηθικλνξοπρστυφχψω"];
 const SHORTEST_WORD = 4;
+const MIN_SWAPPED_LENGTH = 3;
 const LONGEST_WORD = 40;
 const MOST_CORRECTIONS = 8;
 
@@ -12,8 +13,11 @@ function oneEditFrom(word) {
   const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(word[1])) ?? word)];
   const cuts = Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)]);
   const inner = cuts.slice(0, -1);
+  const swaps = inner.map(([head, tail]) => head + tail.charAt(1) + tail[0] + tail.slice(2));
+  // Any other edit of a three-letter word would match dozens of unrelated ones.
+  if (word.length < SHORTEST_WORD) return swaps.filter((swap) => swap !== word);
   const edits = new Set([
-    ...inner.map(([head, tail]) => head + tail.charAt(1) + tail[0] + tail.slice(2)),
+    ...swaps,
     ...cuts.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail)),
     ...inner.map(([head, tail]) => head + tail.slice(1)),
     ...inner.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail.slice(1))),
@@ -29,7 +33,7 @@ const endsInLongForm = (edit, word) =>
 
 /** The words of the catalogue and of the abbreviation table that a word of letters may be a slip for. */
 export async function correctionsOf(db, word) {
-  if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD) return [];
+  if (word.length < MIN_SWAPPED_LENGTH || word.length > LONGEST_WORD) return [];
   // Umlauts are folded after the edit, because a typo can create or break an "ae", "oe" or "ue".
   const edits = oneEditFrom(word).map(foldUmlauts);
   const key = foldUmlauts(word);
