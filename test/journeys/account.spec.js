@@ -16,6 +16,17 @@ async function fillPasswordChange(phone, currentPassword) {
   await phone.type("New password", NEW_PASSWORD);
 }
 
+test("the first start asks for the server address before Sign-in", async ({ server, company, openPhone }) => {
+  const phone = await openPhone(null, { serverUrl: "" });
+
+  await phone.tap("Enter server address");
+  await phone.type("Server address", server.url);
+  await phone.tap("Save address");
+  await submitSignIn(phone, company.technician);
+
+  await phone.see("No jobs today");
+});
+
 test("a wrong password shows a message and keeps the input", async ({ company, openPhone }) => {
   const { login } = company.technician;
   const phone = await openPhone();

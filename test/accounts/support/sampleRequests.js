@@ -65,7 +65,7 @@ export const buildSampleRequests = (ids) => ({
     body: { lineIds: [ids.materialLine], unit: "m", price: "9" },
   },
   "POST /office/late-entries/:id/reopen": { params: { id: ids.lateEntry } },
-  "POST /office/late-entries/:id/move": { params: { id: ids.lateEntry }, body: { jobId: ids.job } },
+  "POST /office/late-entries/:id/move": { params: { id: ids.lateEntryToMove }, body: { jobId: ids.job } },
   "POST /office/late-entries/:id/settle": { params: { id: ids.lateEntry } },
 
   "GET /office/orders": { query: { after: ids.sentOrder } },

@@ -66,14 +66,17 @@ async function seedSignedJobs({ phone, assignJob, sign, exportJobs, detailOf }, 
   await sign(exportedJob);
   const jobExport = await exportJobs([exportedJob]);
   await addLine(phone, exportedJob, { text: marker });
+  await addLine(phone, exportedJob, { text: marker });
   await phone.syncFully();
+  const { lateEntries } = await detailOf(exportedJob);
   return {
     completedJob: completedJob.id,
     workReport: report.id,
     reportUpload: report.pdfRef,
     exportedJob: exportedJob.id,
     export: jobExport.id,
-    lateEntry: (await detailOf(exportedJob)).lateEntries[0].id,
+    lateEntry: lateEntries[0].id,
+    lateEntryToMove: lateEntries[1].id,
   };
 }
 
