@@ -150,6 +150,27 @@ describe("after a restore", { concurrency: 3 }, () => {
     assert.equal((await loadJob(newJob)).records.materialLine.length, 1);
   });
 
+  test("records on a job whose assignment the backup lacks arrive once the office assigns it again", async (t) => {
+    const { server, company, job, addPhone, updateJob, loadJob } = await createBackedUpJob(t);
+    const colleague = await company.addUser();
+    const colleaguePhone = await addPhone(colleague);
+    await server.createBackup();
+    await updateJob(job, { assignedUserId: colleague.id });
+    await colleaguePhone.syncFully();
+    await addTime(colleaguePhone, job, "08:00", "09:00");
+    await colleaguePhone.syncFully();
+    await server.restoreBackup();
+    await colleaguePhone.syncFully();
+    await resendLostItems(colleaguePhone);
+    const [item] = await listProblems(colleaguePhone);
+    assert.equal(item.problem.code, "notYourJob");
+
+    await updateJob(job, { assignedUserId: colleague.id });
+    await colleaguePhone.sync.items.sendAgain([item.id]);
+    await colleaguePhone.syncFully();
+    assert.equal((await loadJob(job)).records.timeEntry.length, 1);
+  });
+
   test("master data is downloaded again although its version number is unchanged", async (t) => {
     const { server, office, phone } = await createBackedUpJob(t);
     await addSite(office, { name: "Before restore" });

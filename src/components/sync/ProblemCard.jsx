@@ -8,20 +8,19 @@ import { useSyncDecisions } from "@/hooks/sync/useSyncDecisions";
 import { formRoute } from "@/utils/routes";
 import ItemName from "./ItemName";
 
-// No form can put these right.
-const OUT_OF_MY_HANDS = ["notYourJob", "lostInRestore", "keptAsLateEntry"];
+// No edit of the record resolves these.
+const UNFIXABLE_CODES = ["notYourJob", "keptAsLateEntry"];
 
-function fixRoute({ entity, shown, job, problem }) {
-  if (!shown || entity === "workReport" || isLocked(job ?? shown) || OUT_OF_MY_HANDS.includes(problem.code))
-    return null;
-  return formRoute(entity, shown);
+function getFixRoute({ entity, shown, job, problem }) {
+  const isEditable = shown && entity !== "workReport" && !isLocked(job ?? shown);
+  return isEditable && !UNFIXABLE_CODES.includes(problem.code) ? formRoute(entity, shown) : null;
 }
 
-/** An entry that the server refused, kept as a late entry or lost, with the ways forward. */
+/** An entry that the server rejected or stored as a late entry. */
 export default function ProblemCard({ item }) {
   const { t, describe } = useWording();
   const { sendAgain, discard, dismiss } = useSyncDecisions();
-  const route = fixRoute(item);
+  const route = getFixRoute(item);
   const fix = route && { label: t("sync.fix"), onPress: () => router.navigate(route) };
   const actions = ["late", "notSent"].includes(item.kind)
     ? [fix, { label: t("sync.understood"), onPress: () => dismiss(item) }]
@@ -34,7 +33,7 @@ export default function ProblemCard({ item }) {
     <Card>
       <ItemName item={item} />
       {item.kind === "notSent" && <Text>{t("sync.notSent")}</Text>}
-      <Text>{item.kind === "lost" ? t("sync.restore.missing") : describe(item.problem)}</Text>
+      <Text>{describe(item.problem)}</Text>
       <ButtonRow actions={actions} />
     </Card>
   );

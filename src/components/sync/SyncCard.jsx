@@ -14,7 +14,8 @@ export default function SyncCard() {
   const { t } = useWording();
   const { sync } = useWorkspace();
   const { isCramped } = useLayout();
-  const { icon, tone, headline, lastSync, offline, fault, pendingCount } = useSyncSummary();
+  const { icon, tone, headline, lastSync, offline, fault, pendingCount, problemCount } = useSyncSummary();
+  const isIdle = pendingCount + problemCount === 0 && !offline && !fault;
 
   return (
     <Card>
@@ -30,6 +31,7 @@ export default function SyncCard() {
         </View>
       </View>
       {pendingCount > 0 && <Text>{t("sync.savedHere")}</Text>}
+      {isIdle && <Text>{t("sync.nothingToDo")}</Text>}
       {offline && <Banner icon="cloud-off-outline" title={offline} message={t("sync.sendsByItself")} />}
       {fault && <Banner tone="waiting" message={fault} />}
       <Button kind="main" icon="sync" label={t("sync.now")} onPress={sync.run} />

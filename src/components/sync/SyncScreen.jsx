@@ -5,10 +5,17 @@ import { useWording } from "@/contexts/WordingContext";
 import { useProblemItems } from "@/hooks/sync/useSyncItems";
 import ConflictCard from "./ConflictCard";
 import DownloadCard from "./DownloadCard";
+import LostEntryCard from "./LostEntryCard";
 import ProblemCard from "./ProblemCard";
 import RestoreCard from "./RestoreCard";
 import SyncCard from "./SyncCard";
 import WaitingList from "./WaitingList";
+
+function renderItem(item) {
+  if (item.kind === "conflict") return <ConflictCard item={item} />;
+  if (item.kind === "lost") return <LostEntryCard item={item} />;
+  return <ProblemCard item={item} />;
+}
 
 export default function SyncScreen() {
   const { t } = useWording();
@@ -19,7 +26,7 @@ export default function SyncScreen() {
     <Screen level="tab" title={t("common.tabs.sync")} scrolls={false}>
       <List
         query={query}
-        renderItem={(item) => (item.kind === "conflict" ? <ConflictCard item={item} /> : <ProblemCard item={item} />)}
+        renderItem={renderItem}
         header={
           <>
             <SyncCard />

@@ -14,6 +14,7 @@ export function useSyncDecisions() {
 
   return {
     dismiss: (item) => items.dismiss(item.id),
+    cancelDelete: (item) => items.discard(item.id),
     sendAgain: (list) => items.sendAgain(list.map((item) => item.id)),
 
     async keepTheirs(item) {

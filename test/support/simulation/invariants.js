@@ -12,6 +12,10 @@ const findItems = (itemsByPhone, phone, id) => (itemsByPhone.get(phone) ?? []).f
 
 function* checkWrites({ writeLog, records, itemsByPhone }) {
   for (const { author, entity, id, marker } of writeLog.writes.filter((write) => !write.isSuperseded)) {
+    // By design, a deleted job is recreated if another phone has recorded on it.
+    const hasRecordOfOtherAuthor = writeLog.writes.some((write) => write.jobId === id && write.author !== author);
+    if (marker === DELETED_MARKER && hasRecordOfOtherAuthor) continue;
+
     const stored = records[entity].find((record) => record.id === id);
     const versions = [stored, ...findItems(itemsByPhone, author, id).map((item) => item.record)];
     const hasMarker = (record) => getMarker(entity, record) === marker;

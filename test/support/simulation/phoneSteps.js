@@ -96,6 +96,11 @@ export async function stopTimers(context, phone) {
   );
 }
 
+export async function deleteRunningTimers(context, phone) {
+  const { entries } = await loadTimerState(context, phone);
+  for (const timer of entries.filter((entry) => !entry.end)) await phone.remove("timeEntry", timer.id);
+}
+
 async function sendOrder(context, phone) {
   const order = await pickRecord(phone, "materialOrder");
   if (!order) return;

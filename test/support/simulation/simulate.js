@@ -6,7 +6,7 @@ import { openPhone } from "../phone.js";
 import { checkInvariants } from "./invariants.js";
 import { createInterceptor } from "./network.js";
 import { assignNewJob, exportJob, runOfficeStep } from "./officeSteps.js";
-import { discardItem, runPhoneStep, signReport, stopTimers } from "./phoneSteps.js";
+import { deleteRunningTimers, discardItem, runPhoneStep, signReport, stopTimers } from "./phoneSteps.js";
 import { pickWeighted } from "./pickWeighted.js";
 import { createWriteLog } from "./writeLog.js";
 
@@ -94,14 +94,14 @@ const STEPS = [
   { weight: 1.5, run: expireTokens },
 ];
 
-/** Disables faults, stops all timers and syncs until every phone has pulled every other's changes. */
-async function drainQueues(context) {
+/** Disables faults, ends all timers with `endTimers` and syncs until every phone has pulled every other's changes. */
+async function drainQueues(context, endTimers) {
   context.faultsEnabled = false;
   while (context.delayedRequests.length > 0) await deliverDelayedRequest(context);
   for (let round = 0; round < DRAIN_ROUND_COUNT; round += 1) {
     for (const phone of context.phones) {
       await phone.syncFully();
-      await stopTimers(context, phone);
+      await endTimers(context, phone);
     }
   }
 }
@@ -111,7 +111,8 @@ async function checkConvergence(context) {
   for (const phone of context.phones) {
     for (const item of await phone.sync.items.problems()) await discardItem(context, phone, item);
   }
-  await drainQueues(context);
+  // Discarding a rejected stop leaves its timer running, and another stop would be rejected too.
+  await drainQueues(context, deleteRunningTimers);
   const violations = [];
   for (const phone of context.phones) {
     const { pendingCount } = phone.sync.getState();
@@ -133,7 +134,7 @@ export async function runSimulation(cluster, seed, mutation = {}) {
       context.countEvent(run.name);
       await run(context, context.random.pick(context.phones));
     }
-    await drainQueues(context);
+    await drainQueues(context, stopTimers);
     context.violations.push(...(await checkInvariants(context)));
     context.violations.push(...(await checkConvergence(context)));
     return {

@@ -34,7 +34,8 @@ export function createWriteLog() {
     /** `previous` is the version that was displayed to `author`. */
     addWrite(author, entity, id, { previous, written }) {
       supersedeWrites(id, getMarker(entity, previous));
-      writes.push({ author, entity, id, marker: getMarker(entity, written), isSuperseded: false });
+      const marker = getMarker(entity, written);
+      writes.push({ author, entity, id, jobId: written?.jobId, marker, isSuperseded: false });
     },
     countAuthors: (id) => new Set(writes.filter((write) => write.id === id).map((write) => write.author)).size,
   };
