@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addCustomer, importCatalogue } from "../../dev/demo/masterData.js";
+import { createCatalogue } from "../../src/database/catalogue/catalogue.js";
 import { createMasterDownload } from "../../src/services/masterDownload.js";
+import { NO_RECORDS } from "../support/catalogue.js";
 import { article, assertEqualToServer, datanormOf, openMasterPhone, openOffice } from "../support/masterData.js";
 import { startTestServer } from "../support/server.js";
 
@@ -25,6 +27,8 @@ test("after a restore the phone stays usable and ends equal to the server, thoug
 
   await assertEqualToServer(master, servers[1].db, restored.company.id);
   assert.equal((await master.site(sites[0].id)).label, "After the backup");
-  assert.equal((await master.db.get("SELECT count(*) AS count FROM article_terms")).count, 1);
+  const catalogue = createCatalogue({ master, records: NO_RECORDS });
+  assert.equal((await catalogue.search("socket")).articles.length, 1);
+  assert.deepEqual((await catalogue.search("cable")).articles, []);
   assert.equal((await master.position()).isRecovering, 0);
 });

@@ -8,7 +8,7 @@ const POSITION = { version: 1, cursor: null, received: 0, total: 0 };
 const DEFAULTS = { supplierId: 1, unit: "piece", priceBasis: 1, priceKind: "list", metalSurcharge: 0, active: 1 };
 
 /** A technician who has recorded nothing yet. */
-const NO_RECORDS = { db: { all: async () => [] }, select: async () => [], subscribe: () => () => {} };
+export const NO_RECORDS = { db: { all: async () => [] }, select: async () => [], subscribe: () => () => {} };
 
 /** Articles as `/master` sends them. Ids count up from 1 unless they are given. */
 export const toRows = (articles) =>
