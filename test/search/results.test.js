@@ -81,6 +81,12 @@ describe("repairs", () => {
     assert.deepEqual(found.sort(), texts.filter((_, index) => index % 4 !== 3).sort());
   });
 
+  test("after a word is left out, the closest text still comes before many shorter ones", async () => {
+    const texts = [...many(80, (index) => `Tube 10 m ${index + 200}`), "Stud", "Threaded rod M10, zinc plated"];
+    const { articles } = await searchIn(texts, "stud m10");
+    assert.equal(articles[0].text, "Threaded rod M10, zinc plated");
+  });
+
   test("digits are never corrected or left out", async () => {
     for (const typed of ["mantelltg 3x2,5", "mantelltg 3x15", "klemme 921414", "921-414", "xbn117"]) {
       const { articles } = await searchIn([...TEXTS, "Klemme 921-413", "Automat XBN116"], typed);

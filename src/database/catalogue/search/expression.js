@@ -61,9 +61,9 @@ function compileCondition(condition, tier) {
 }
 
 /** One FTS5 expression for each tier that differs from the one before. Each finds the hits of the earlier ones. */
-export function tierExpressions(query) {
-  const everyWord = { parts: query.words.map((word) => word.condition) };
-  return [...new Set(Object.values(TIER).map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
+export function tierExpressions({ words, tiers = Object.values(TIER) }) {
+  const everyWord = { parts: words.map((word) => word.condition) };
+  return [...new Set(tiers.map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
 }
 
 /** For a query of one word, the compounds that end in it. Null for any other query. */

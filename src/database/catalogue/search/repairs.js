@@ -1,5 +1,5 @@
 import { joinKeys } from "../text/tokens.js";
-import { allOf, anyOf, run, wordToken } from "./conditions.js";
+import { allOf, anyOf, run, TIER, wordToken } from "./conditions.js";
 import { numberStartSource } from "./numbers.js";
 import { endsInUnit, readingsOf } from "./readings.js";
 import { correctionsOf } from "./typos.js";
@@ -73,7 +73,7 @@ async function asContraction(db, { tokens }) {
   );
 }
 
-/** Words that the catalogue does not have come first, then the longest. */
+/** `unknown` words neither start nor end a word of the catalogue. If there are none, word fragments are the `suspects`. */
 async function findSuspects(db, query) {
   const words = query.words.filter(isLetters).sort((left, right) => right.typed.length - left.typed.length);
   const keys = words.map((word) => joinKeys(word.tokens));
@@ -81,7 +81,9 @@ async function findSuspects(db, query) {
   // The vocabulary holds no word under SHORTEST_PART letters, so it cannot tell whether one of those is known.
   const isUnknown = (key) => key.length >= SHORTEST_PART && !known.has(key) && wordForms(key).length === 0;
   const unknown = words.filter((_, index) => isUnknown(keys[index]));
-  return { unknown, suspects: (unknown.length > 0 ? unknown : words).slice(0, MOST_SUSPECTS) };
+  const wholeWords = await knownWords(db, unknown.length > 0 ? [] : keys);
+  const fragments = words.filter((_, index) => !wholeWords.includes(keys[index]));
+  return { unknown, suspects: (unknown.length > 0 ? unknown : fragments).slice(0, MOST_SUSPECTS) };
 }
 
 async function reread(db, query, suspects, ways) {
@@ -112,7 +114,7 @@ function withNumberAsSource(query) {
 }
 
 function omitWords(query, omitted) {
-  const words = query.words.filter((word) => !omitted.some(({ tokens }) => tokens === word.tokens));
+  const words = query.words.filter((word) => !omitted.includes(word));
   const isSpecific = words.some(({ tokens }) => tokens.length > 1 || tokens[0].key.length >= SHORTEST_PART);
   return isSpecific ? [{ ...query, words, leftOut: omitted.map((word) => word.typed) }] : [];
 }
@@ -128,12 +130,18 @@ export async function* generateRepairs(db, query) {
   yield await reread(db, query, suspects, [asTypo]);
 
   const letterWords = query.words.filter(isLetters).reverse().slice(0, MAX_LOOSENED_WORDS);
-  const loosened = await reread(db, query, letterWords, [asTwoWords, asCutShort, asContraction]);
-  yield loosened;
-  const looseQuery = loosened[0] ?? query;
-  yield await reread(db, looseQuery, suspects, [asLastPart]);
-  if (unknown.length > 0) yield omitWords(looseQuery, unknown);
-  yield letterWords
-    .filter((word) => !unknown.includes(word))
-    .flatMap((word) => omitWords(looseQuery, [...unknown, word]));
+  // These expressions are costly to scan and rarely have many hits, so the tier that includes the others is read first.
+  let loosened = { ...query, tiers: [TIER.otherReadings] };
+  for (const [words, ways] of [
+    [letterWords, [asTwoWords, asCutShort, asContraction]],
+    [suspects, [asLastPart]],
+  ]) {
+    const queries = await reread(db, loosened, words, ways);
+    yield queries;
+    loosened = queries[0] ?? loosened;
+  }
+
+  if (unknown.length > 0) yield omitWords(query, unknown);
+  const knownLetterWords = letterWords.filter((word) => !unknown.includes(word));
+  yield knownLetterWords.flatMap((word) => omitWords({ ...query, tiers: loosened.tiers }, [...unknown, word]));
 }

@@ -38,6 +38,8 @@ async function firstHits(db, query, { ownArticles, exact = [], numberSource }) {
   const seenIds = leading.map((hit) => hit.article.id);
   const sources = query.sources ?? sourcesOf(query, numberSource);
   const { hits, rest } = await nextHits(db, query, { sources, seenIds });
+  // With more than a page of candidates, the earlier tiers are needed to put the closest ones on the first page.
+  if (query.tiers && rest) return firstHits(db, { ...query, tiers: undefined }, { ownArticles });
   return { query, hits: [...leading, ...hits], rest };
 }
 
