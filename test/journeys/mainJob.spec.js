@@ -3,8 +3,8 @@ import { toDatanorm } from "../../dev/demo/datanorm.js";
 import { enterCustomer, importFirstCatalogue, planJob, releaseVersion } from "./support/officeScreens.js";
 import { expect, test } from "./support/test.js";
 
-const ARTICLE = { articleNo: "0731905", text: "Lightning arrester module with base", unit: "piece", price: "118.45" };
-const SEARCH_TEXT = "lightning arrester";
+const ARTICLE = { articleNo: "0731905", text: "Überspannungsableiter Typ 2, 4-polig", unit: "piece", price: "118.45" };
+const SEARCH_TEXT = "überspannung typ 2";
 const EXPECTED_TOTAL = "€236.90";
 const CATALOGUE_FILE = { name: "DATANORM.001", bytes: toDatanorm([...generateArticles({ count: 500 }), ARTICLE]) };
 

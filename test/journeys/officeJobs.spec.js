@@ -15,7 +15,8 @@ test("the job list filters by person, status and search text", async ({ company,
   await expect(jobCards).toHaveText([/Cellar/, /Kitchen/]);
   await tablet.select("Status", "In progress");
   await expect(jobCards).toHaveText([/Kitchen/]);
-  await tablet.type("Search jobs", "attic");
+  await tablet.field("Search jobs").pressSequentially("attic", { delay: 150 });
+  await expect(tablet.field("Search jobs")).toHaveValue("attic");
   await tablet.tap("Show all jobs");
   await expect(jobCards).toHaveCount(3);
 });

@@ -69,7 +69,7 @@ export default function OfficeFrame({ children }) {
       {isWide && <Header title={t("common.tabs.office")} aside={<LicenceBanner isSmall />} />}
       <View className="flex-1 flex-row">
         {isWide && (
-          <View role="navigation" className="w-1/4 min-w-60 max-w-80 border-r border-divider bg-card">
+          <View role="navigation" className="w-1/4 min-w-[272px] max-w-80 border-r border-divider bg-card">
             <ScrollView contentContainerClassName="gap-2 p-3">
               <SideItem label={t("common.officeStart")} icon="view-dashboard-outline" />
               {OFFICE_SECTIONS.map(([section, icon]) => (

@@ -26,7 +26,7 @@ export default {
   address: "Adresse",
   customers: {
     search: "Kunden suchen",
-    import: "Aus Datei einlesen",
+    import: "Liste einlesen",
     none: "Noch keine Kunden",
     noneHint: "Legen Sie den ersten Kunden an oder lesen Sie die Liste aus Ihrer Bürosoftware ein.",
     notFound: "Kein Kunde gefunden",

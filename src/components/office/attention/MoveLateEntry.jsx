@@ -28,7 +28,7 @@ export default function MoveLateEntry({ entry }) {
 
   return (
     <Screen
-      title={t("office.late.move")}
+      title={t("office.late.confirmMove")}
       headerAction={{ icon: "plus", label: t("jobs.new"), onPress: () => router.push(jobRoute(NEW)) }}
       ground="card"
       scrolls={false}

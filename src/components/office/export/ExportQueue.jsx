@@ -27,17 +27,18 @@ export default function ExportQueue() {
   const chosenIds = chosen.map((job) => job.id);
   const choose = (job) => (isChosen) =>
     setTickedIds(isChosen ? [...chosenIds, job.id] : chosenIds.filter((id) => id !== job.id));
+  const exportAction = {
+    label: t("office.export.chosen", { count: chosen.length }),
+    disabled: isUnlicensed || chosen.length === 0,
+    onPress: () => exportJobs(chosen),
+  };
 
   return (
     <Screen
       level="section"
       title={t("common.officeSections.export")}
       scrolls={false}
-      mainAction={{
-        label: t("office.export.chosen", { count: chosen.length }),
-        disabled: isUnlicensed || chosen.length === 0,
-        onPress: () => exportJobs(chosen),
-      }}
+      mainAction={queue.data && exportAction}
     >
       <List
         query={queue}

@@ -10,7 +10,7 @@ import { useTeam } from "@/hooks/account/useTeam";
 function Filter({ anyLabel, options, ...select }) {
   const { isCramped } = useLayout();
   return (
-    <View className={`grow gap-1.5 ${isCramped ? "basis-full" : "min-w-40 max-w-full"}`}>
+    <View className={`grow gap-1.5 ${isCramped ? "basis-full" : "min-w-32 max-w-full"}`}>
       <Text variant="strong">{select.label}</Text>
       <Select options={[{ value: undefined, label: anyLabel }, ...options]} {...select} />
     </View>
@@ -22,7 +22,7 @@ export default function JobFilters({ filter, onChange }) {
   const team = useTeam().data ?? [];
   return (
     <View className="flex-row flex-wrap items-end gap-3">
-      <View className="shrink grow-[2] basis-80">
+      <View className="shrink grow-[2] basis-[420px]">
         <SearchField
           label={t("jobs.search")}
           value={filter.search}

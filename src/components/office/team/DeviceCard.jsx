@@ -1,8 +1,8 @@
+import { View } from "react-native";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Pill from "@/components/ui/Pill";
 import Row from "@/components/ui/Row";
-import { useLayout } from "@/contexts/LayoutContext";
 import { useWording } from "@/contexts/WordingContext";
 import LastSync from "./LastSync";
 
@@ -15,21 +15,17 @@ function stateOf({ signedOutAt, masterDataVersionReceived: version, newestVersio
 
 export default function DeviceCard({ device, onSignOut }) {
   const { t } = useWording();
-  const { isWide } = useLayout();
-  const signOut = !device.signedOutAt && <Button icon="logout" label={t("team.devices.signOut")} onPress={onSignOut} />;
-
   return (
     <Card>
-      <Row
-        icon="cellphone"
-        title={device.name}
-        detail={t("team.devices.code", { code: device.code })}
-        trailing={isWide && signOut}
-      >
-        <LastSync device={device} />
-        <Pill {...stateOf(device, t)} />
-      </Row>
-      {!isWide && signOut}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="shrink grow basis-80">
+          <Row icon="cellphone" title={device.name} detail={t("team.devices.code", { code: device.code })}>
+            <LastSync device={device} />
+            <Pill {...stateOf(device, t)} />
+          </Row>
+        </View>
+        {!device.signedOutAt && <Button icon="logout" label={t("team.devices.signOut")} onPress={onSignOut} />}
+      </View>
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export default function MoveLateEntryRoute() {
   const { t } = useWording();
   const { jobId, lateEntryId } = useLocalSearchParams();
   return (
-    <LoadedScreen query={useLateEntry(jobId, lateEntryId)} title={t("office.late.move")}>
+    <LoadedScreen query={useLateEntry(jobId, lateEntryId)} title={t("office.late.confirmMove")}>
       {(entry) => <MoveLateEntry entry={entry} />}
     </LoadedScreen>
   );
