@@ -121,6 +121,15 @@ test("a thousand short texts with the whole word do not hide the compounds that 
   assert.ok(articles.slice(0, 10).some((article) => article.text.startsWith("Schukosteckdose")));
 });
 
+test("hundreds of texts that only start and end like a half-typed word do not hide its hits", async () => {
+  const texts = [...many(600, (size) => `Montageträger ${size}`), "Montagereflektor für Hallenleuchten"];
+  const { articles } = await searchIn(texts, "montager");
+  assert.deepEqual(
+    articles.map((article) => article.text),
+    ["Montagereflektor für Hallenleuchten"],
+  );
+});
+
 test("further pages bring every hit exactly once", async () => {
   const texts = many(300, (index) => `${["Kabel", "Erdkabel", "Kabelbinder", "Rohr"][index % 4]} ${index}`);
   const found = [];

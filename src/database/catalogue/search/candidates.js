@@ -9,6 +9,11 @@ const SHARE_OF_FIRST_PAGE = 20;
 // About three screens. Further sources are read when the list is scrolled.
 const MIN_HIT_COUNT = 20;
 const MAX_FETCH_COUNT = 8;
+// An empty page starts the repairs, so more false candidates are read before giving up.
+const MAX_FETCH_COUNT_WITHOUT_HITS = 40;
+
+const isPageComplete = (hitCount, fetchCount) =>
+  hitCount >= MIN_HIT_COUNT || fetchCount >= (hitCount > 0 ? MAX_FETCH_COUNT : MAX_FETCH_COUNT_WITHOUT_HITS);
 
 const createIndexSource = (expression) => ({
   selectIds: `SELECT rowid % ${BAND_SIZE} AS id FROM article_terms($expression)`,
@@ -59,11 +64,7 @@ export async function nextHits(db, query, rest) {
   let { sources } = rest;
   let hitCount = 0;
 
-  for (
-    let fetchCount = 0;
-    sources.length > 0 && hitCount < MIN_HIT_COUNT && fetchCount < MAX_FETCH_COUNT;
-    fetchCount += 1
-  ) {
+  for (let fetchCount = 0; sources.length > 0 && !isPageComplete(hitCount, fetchCount); fetchCount += 1) {
     const [source] = sources;
     const limit = source.isShare ? SHARE_OF_FIRST_PAGE : PAGE_SIZE;
     const articles = await fetchCandidates(db, source, seenIds, limit);
@@ -74,6 +75,8 @@ export async function nextHits(db, query, rest) {
     // A share has the same `params` object as its full source, so both are exhausted together.
     if (articles.length < limit) sources = sources.filter(({ params }) => params !== source.params);
     else if (source.isShare) sources = sources.slice(1);
+    // A source that yields only false candidates must not use up the fetches of the later ones.
+    else if (found.length === 0) sources = [...sources.slice(1), source];
   }
   return { hits: closestFirst(query, hits), rest: sources.length > 0 ? { sources, seenIds } : null };
 }

@@ -15,7 +15,9 @@ const isSubset = (subset, superset) => subset.every((operand) => superset.includ
 function selectPieces(key, endsToken) {
   const getPiece = (start) => key.slice(start, start + PIECE_LENGTH);
   const lastStart = key.length - PIECE_LENGTH;
-  const middle = lastStart > PIECE_LENGTH ? [getPiece((lastStart + 1) >> 1)] : [];
+  // An end term may belong to any token of the text, so a piece has to link it to the start.
+  const needsMiddle = lastStart >= (endsToken ? EDGE_LENGTH : PIECE_LENGTH + 1);
+  const middle = needsMiddle ? [getPiece((lastStart + 1) >> 1)] : [];
   return [getPiece(0), ...middle, endsToken ? endTerm(key) : getPiece(lastStart)];
 }
 
