@@ -30,10 +30,12 @@ export function installIdleDetector() {
   const allMutations = { subtree: true, childList: true, characterData: true, attributes: true };
   new MutationObserver(() => recordActivity(0)).observe(document, allMutations);
 
+  const hasRunningTransition = () => document.getAnimations().some((animation) => animation instanceof CSSTransition);
+
   window.waitUntilIdle = async () => {
     const deadline = performance.now() + TIMEOUT_MS;
     idleFrameCount = 0;
-    while (idleFrameCount < REQUIRED_IDLE_FRAMES || pendingCount > 0) {
+    while (idleFrameCount < REQUIRED_IDLE_FRAMES || pendingCount > 0 || hasRunningTransition()) {
       if (performance.now() > deadline) {
         throw new Error(`${location.pathname} is not idle after ${TIMEOUT_MS} ms (pendingCount: ${pendingCount})`);
       }
