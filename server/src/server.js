@@ -14,6 +14,11 @@ const TIDY_EVERY_MS = 60 * 60_000;
 
 const featureParts = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
+/** The app sends X-Content-Encoding, because React Native on Android strips Content-Encoding from binary bodies. */
+async function restoreContentEncoding({ headers }) {
+  if (headers["x-content-encoding"]) headers["content-encoding"] = headers["x-content-encoding"];
+}
+
 /**
  * The entry point hands in `senders`: `mail.send({ to, subject, text })`, and `sms.send({ to, text })` or no `sms`.
  * It may add Fastify `plugins` of its own.
@@ -35,6 +40,7 @@ export async function buildServer({ settings, senders, plugins = [] }) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownRoute);
   app.addHook("onRequest", async (_request, reply) => void reply.header("cache-control", "no-store"));
+  app.addHook("onRequest", restoreContentEncoding);
   await app.register(compress, { encodings: ["gzip"], requestEncodings: ["gzip"] });
   for (const plugin of plugins) await app.register(plugin);
   guardRoutes(app);

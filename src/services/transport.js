@@ -17,7 +17,8 @@ function encode(body) {
   if (json.length < GZIP_FROM_LENGTH) return { data: json, headers: { "Content-Type": JSON_TYPE } };
   return {
     data: exactBuffer(gzipSync(strToU8(json), { level: 3 })),
-    headers: { "Content-Type": JSON_TYPE, "Content-Encoding": "gzip" },
+    // React Native on Android strips the standard Content-Encoding header from a request with a binary body.
+    headers: { "Content-Type": JSON_TYPE, "X-Content-Encoding": "gzip" },
   };
 }
 
@@ -56,6 +57,7 @@ export function createTransport(axiosOptions) {
 
   return async function send({ serverAddress, token, method, path, params, body, bytes = false, signal }) {
     const { data, headers } = encode(body);
+    const startTime = performance.now();
     const response = await http
       .request({
         baseURL: serverAddress,
@@ -69,7 +71,9 @@ export function createTransport(axiosOptions) {
       })
       .catch((error) => {
         if (axios.isCancel(error)) throw new Problem("cancelled");
-        throw new Problem("unreachable", { timedOut: error.code === "ETIMEDOUT" });
+        // React Native on Android reports an expired timeout as a generic network error.
+        const timedOut = error.code === "ETIMEDOUT" || performance.now() - startTime >= http.defaults.timeout;
+        throw new Problem("unreachable", { timedOut });
       });
     return decode(response, bytes);
   };

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { Problem } from "@voltdocket/domain/problem";
+import { AxiosError } from "axios";
 import { createTransport } from "../../src/services/transport.js";
 import { answerWith, startHttpServer } from "../support/httpServer.js";
 
@@ -46,6 +47,22 @@ test("a reply that stalls half-way ends as a timeout", (t) => {
   return assert.rejects(exchange(t, stall, {}, { timeout: 200 }), { code: "unreachable", params: { timedOut: true } });
 });
 
+/** Sends a request that fails with a generic network error after `elapsedMs` on a mocked clock. */
+function sendFailingRequest(t, elapsedMs) {
+  const clock = t.mock.method(performance, "now", () => 0);
+  async function adapter() {
+    clock.mock.mockImplementation(() => elapsedMs);
+    throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+  }
+  return createTransport({ adapter })({ serverAddress: "https://server.invalid", method: "GET", path: "/master" });
+}
+
+test("a network error once the timeout has expired is a timeout, as Android reports it", (t) =>
+  assert.rejects(sendFailingRequest(t, 15_000), { code: "unreachable", params: { timedOut: true } }));
+
+test("a network error before the timeout has expired is not a timeout", (t) =>
+  assert.rejects(sendFailingRequest(t, 14_999), { code: "unreachable", params: { timedOut: false } }));
+
 test("a request can be cancelled", (t) => {
   const cancel = new AbortController();
   return assert.rejects(
@@ -64,7 +81,7 @@ test("the server's problem is thrown again, also where bytes were expected", asy
 test("a large body travels gzipped", async (t) => {
   const body = { note: "Zählerschrank 🔌 ".repeat(200) };
   const { received } = await exchange(t, answerWith(200, JSON_TYPE, "{}"), { body });
-  assert.equal(received.headers["content-encoding"], "gzip");
+  assert.equal(received.headers["x-content-encoding"], "gzip");
   assert.deepEqual(JSON.parse(gunzipSync(received.body)), body);
 });
 
