@@ -1,6 +1,6 @@
 import { jobIdOf } from "@voltdocket/domain/records";
 import { refreshJobStatus } from "./jobStatus.js";
-import { requeueOutdatedLostOps } from "./restore.js";
+import { requeueOpsOfAssignedJobs, requeueOutdatedLostOps } from "./restore.js";
 import { acceptVersions, hideLeftJobs } from "./serverVersions.js";
 import { LIST } from "./tables.js";
 
@@ -15,6 +15,7 @@ export async function applyPage(tx, { changes, leftJobIds, epoch, cursor, more }
     await acceptVersions(tx, changes);
     const recordIds = changes.map(({ record }) => record.id);
     await requeueOutdatedLostOps(tx, recordIds);
+    await requeueOpsOfAssignedJobs(tx, pulledJobIds);
     // The server's status does not know of what is still queued here.
     const jobIds = changes.map(({ entity, record }) => jobIdOf(entity, record));
     await refreshJobStatus(tx, await tx.values(`SELECT DISTINCT job_id FROM ops WHERE job_id IN ${LIST}`, [jobIds]));

@@ -97,3 +97,12 @@ export async function requeueOutdatedLostOps(tx, recordIds) {
   );
   for (const recordId of outdatedIds) await retryFailedOp(tx, recordId);
 }
+
+/** A restore can lose an assignment. Requeues the ops that failed for that reason, now that `jobIds` were pulled. */
+export async function requeueOpsOfAssignedJobs(tx, jobIds) {
+  const recordIds = await tx.values(
+    `SELECT record_id FROM ops WHERE job_id IN ${LIST} AND problem ->> 'code' = 'notYourJob'`,
+    [jobIds],
+  );
+  for (const recordId of recordIds) await retryFailedOp(tx, recordId);
+}
