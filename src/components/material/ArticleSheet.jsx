@@ -35,7 +35,7 @@ export default function ArticleSheet({ article, onAdd, onClose }) {
       onClose={onClose}
     >
       <View className="-my-2 flex-row flex-wrap items-center gap-x-2">
-        <ArticleFacts article={article} className="grow basis-36" />
+        <ArticleFacts article={article} className="grow basis-36" style={{ flexShrink: 0 }} />
         <Button
           kind="plain"
           role="checkbox"

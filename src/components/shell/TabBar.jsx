@@ -23,7 +23,7 @@ function Tab({ name, isSelected, basis, onPress, count = 0, countLabel }) {
       aria-selected={isSelected}
       aria-label={count > 0 ? t(countLabel, { tab, count }) : tab}
       onPress={onPress}
-      style={{ flexGrow: 1, flexBasis: basis }}
+      style={{ flexGrow: 1, flexBasis: basis, justifyContent: "flex-start" }}
       className={`items-center justify-center border-t-4 py-1 ${isSelected ? "border-accent" : "border-bar"} ${isCramped ? "flex-row-reverse flex-wrap gap-x-1" : ""}`}
     >
       <View className="flex-row items-center gap-1">

@@ -14,7 +14,7 @@ export default function Banner({ title, message, icon, tone = "neutral", action 
       role={tone === "bad" ? "alert" : "status"}
       className={`min-h-target flex-row flex-wrap content-center items-center justify-end gap-x-2 rounded-2xl px-3 ${ground}`}
     >
-      <View className={`shrink grow flex-row gap-2 py-4 ${isCramped ? "basis-full" : "basis-44"}`}>
+      <View className={`max-w-full grow flex-row gap-2 py-4 ${isCramped ? "basis-full" : "basis-44"}`}>
         {!isCramped && <Icon name={icon ?? toneIcon} color={color} />}
         <View className="flex-1">
           {title ? (

@@ -49,10 +49,11 @@ export default function Input({
         onBlur={() => screenInputs.noteBlur(entry)}
         underlineStyle={{ display: "none" }}
         style={{
+          // Otherwise Yoga grows Paper's inner view to the height of both lines when `trailing` wraps.
+          alignSelf: "stretch",
           flexGrow: 1,
-          flexShrink: 1,
           flexBasis: isCramped ? 160 : 56,
-          minWidth: 0,
+          maxWidth: "100%",
           fontSize,
           backgroundColor: "transparent",
         }}

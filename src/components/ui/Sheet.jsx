@@ -1,11 +1,12 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCoverScreen } from "@/contexts/OverlayContext";
 import { useWording } from "@/contexts/WordingContext";
 import Heading from "./Heading";
 
-const PLACE = { width: "100%", maxWidth: 560, maxHeight: "97%", alignSelf: "center" };
+const MAX_WIDTH = 560;
+const MAX_HEIGHT_RATIO = 0.97;
 
 /**
  * Lies over the bottom of the screen while it is mounted; the `footer` never scrolls away.
@@ -13,8 +14,16 @@ const PLACE = { width: "100%", maxWidth: 560, maxHeight: "97%", alignSelf: "cent
  */
 export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useWording();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   useCoverScreen();
+
+  // On iOS, Paper moves maxWidth and maxHeight to an inner view, where a percentage refers to the sheet's own size.
+  const containerStyle = {
+    width: Math.min(width, MAX_WIDTH),
+    maxHeight: (height - top) * MAX_HEIGHT_RATIO,
+    alignSelf: "center",
+  };
 
   return (
     <Portal>
@@ -23,7 +32,7 @@ export default function Sheet({ title, onClose, footer, children }) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t("common.close")}
         style={{ justifyContent: "flex-end", marginBottom: 0 }}
-        contentContainerStyle={PLACE}
+        contentContainerStyle={containerStyle}
       >
         <View
           role="dialog"

@@ -49,10 +49,11 @@ export default function Tappable({
       onPress={press}
       rippleColor={PRESSED}
       underlayColor={PRESSED}
-      style={[{ borderRadius: radius, maxWidth: "100%" }, style]}
+      style={[{ borderRadius: radius, maxWidth: "100%", justifyContent: "center" }, style]}
       {...props}
     >
-      <View className={`min-h-target min-w-target grow ${className ?? ""}`}>
+      {/* With flexGrow, Yoga would stretch this view to the height of all lines of a wrapping parent row. */}
+      <View className={`min-h-target min-w-target ${className ?? ""}`}>
         {typeof children === "function" ? children(phase === "working") : children}
       </View>
     </TouchableRipple>

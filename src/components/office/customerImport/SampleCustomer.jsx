@@ -16,7 +16,7 @@ export default function SampleCustomer({ sample: { change, number, name, oldName
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
-      <View className="shrink grow basis-48 gap-0.5">
+      <View className="max-w-full grow basis-48 gap-0.5">
         <Text variant="strong">{[number, name].filter(Boolean).join(" · ")}</Text>
         {shown.map((site) => (
           <Text key={site.id} variant="small" color="muted">

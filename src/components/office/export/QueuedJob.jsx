@@ -23,7 +23,7 @@ export default function QueuedJob({ job, isChosen, onChoose }) {
     return (
       <Card>
         <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="shrink grow basis-64">
+          <View className="max-w-full grow basis-64">
             <Checkbox label={job.title} detail={detail} value={isChosen} onChange={onChoose} />
             {unpriced}
           </View>

@@ -30,7 +30,12 @@ export default function CountTiles({ tiles, unreadableCount, onShowUnreadable })
       ))}
       {unreadableCount > 0 && (
         <View className={`${frame} bg-badGround`}>
-          <Tappable radius={16} onPress={onShowUnreadable} style={{ flexGrow: 1 }} className="px-4 py-3">
+          <Tappable
+            radius={16}
+            onPress={onShowUnreadable}
+            style={{ flexGrow: 1, justifyContent: "flex-start" }}
+            className="px-4 py-3"
+          >
             <Text variant="title" color="bad">
               {format.number(unreadableCount)}
             </Text>

@@ -22,7 +22,7 @@ export default function JobFilters({ filter, onChange }) {
   const team = useTeam().data ?? [];
   return (
     <View className="flex-row flex-wrap items-end gap-3">
-      <View className="shrink grow-[2] basis-[420px]">
+      <View className="max-w-full grow-[2] basis-[420px]">
         <SearchField
           label={t("jobs.search")}
           value={filter.search}

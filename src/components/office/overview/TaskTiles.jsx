@@ -18,7 +18,12 @@ export default function TaskTiles({ summary }) {
     <View className="flex-row flex-wrap gap-3">
       {Object.entries(ROUTES_BY_COUNT).map(([countName, route]) => (
         <View key={countName} className="grow basis-48 rounded-2xl border border-divider bg-card">
-          <Tappable radius={16} onPress={() => router.navigate(route)} style={{ flexGrow: 1 }} className="px-4 py-3">
+          <Tappable
+            radius={16}
+            onPress={() => router.navigate(route)}
+            style={{ flexGrow: 1, justifyContent: "flex-start" }}
+            className="px-4 py-3"
+          >
             <View className="flex-row items-center justify-between">
               <Text variant="title">{format.number(summary[countName])}</Text>
               <Icon name="chevron-right" size={26} />

@@ -18,7 +18,7 @@ export default function DeviceCard({ device, onSignOut }) {
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow basis-80">
+        <View className="max-w-full grow basis-80">
           <Row icon="cellphone" title={device.name} detail={t("team.devices.code", { code: device.code })}>
             <LastSync device={device} />
             <Pill {...stateOf(device, t)} />
