@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import Banner from "@/components/ui/Banner";
@@ -10,6 +11,9 @@ import { palettes } from "@/styles/colors";
 
 // The pad is white paper in dark mode too.
 const PAPER = palettes.light;
+
+// From iOS 26 the back swipe starts anywhere on the screen, so a left-to-right stroke would close the pad.
+const SCREEN_OPTIONS = { gestureEnabled: false };
 
 /**
  * A screen to sign on; `onSigned` gets what the pad reads. The pad draws only dots inside a scroll view and is wiped
@@ -49,6 +53,7 @@ export default function PadScreen({ title, signer, submitLabel, onSigned }) {
       mainAction={{ label: submitLabel, onPress: submit }}
       otherActions={[{ icon: "eraser", label: t("common.clear"), onPress: clear }]}
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <View className="flex-1 justify-center gap-2 p-4">
         <InlineHeader />
         <View
