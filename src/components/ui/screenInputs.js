@@ -1,5 +1,6 @@
 import { createContext } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import { createStore } from "@/utils/store";
 
 // Room for a field's label above whatever is scrolled into view.
@@ -67,14 +68,13 @@ export function followKeyboard(screenInputs) {
     const { focused } = screenInputs.store.getState();
     if (focused) act(focused);
   };
-  const listeners = [
-    Keyboard.addListener("keyboardDidShow", withFocused(screenInputs.reveal)),
-    // Android's Back hides the keyboard but leaves the field focused.
-    Keyboard.addListener(
-      "keyboardDidHide",
-      withFocused(({ input }) => input.current?.blur()),
-    ),
-  ];
+  // On Android, React Native's own keyboardDidShow precedes the animation, and is not emitted when focus moves.
+  const listeners = [KeyboardEvents.addListener("keyboardDidShow", withFocused(screenInputs.reveal))];
+  // Android's Back hides the keyboard but leaves the field focused. iOS also emits this event between two fields.
+  if (Platform.OS === "android") {
+    const blurInput = withFocused(({ input }) => input.current?.blur());
+    listeners.push(Keyboard.addListener("keyboardDidHide", blurInput));
+  }
   return () => listeners.forEach((listener) => listener.remove());
 }
 
