@@ -16,6 +16,7 @@ export default function Input({
   isPill,
   variant = "body",
   multiline,
+  selectTextOnFocus,
   ...props
 }) {
   const screenInputs = use(ScreenInputsContext);
@@ -42,6 +43,8 @@ export default function Input({
         aria-invalid={isInvalid}
         multiline={multiline}
         maxFontSizeMultiplier={0}
+        // Android also selects all text when a focused input is resized, so the next key would replace it.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         enterKeyHint={multiline ? undefined : "next"}
         submitBehavior={multiline ? "newline" : "submit"}
         onSubmitEditing={multiline ? undefined : () => screenInputs.focusAfter(entry)}
