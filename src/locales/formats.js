@@ -28,6 +28,7 @@ export function createFormats(locale, t) {
 
   const formats = {
     date: dateAs(DAY),
+    dateWithWeekday: dateAs({ ...DAY, weekday: "short" }),
     longDate: dateAs({ ...DAY, month: "long" }),
     weekday: dateAs({ weekday: "long", day: "numeric", month: "long" }),
     time: dateAs(CLOCK),

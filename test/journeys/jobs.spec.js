@@ -65,3 +65,15 @@ test("the status filter shows only jobs in that status", async ({ company, offic
   await phone.seeNo("Gym lights");
   await phone.see("Saw circuit");
 });
+
+test("an office user's New job form links to the form that assigns a job", async ({ company, office, openPhone }) => {
+  await office.addCustomer();
+  const phone = await openPhone(company.office);
+  await phone.tapAll("New job", "Plan for someone else", "Tom Weber", "Harbour Bakery");
+  await phone.type("Title", "Gym lights");
+  await phone.tap("Create job");
+
+  await expect
+    .poll(() => listServerJobs(office))
+    .toMatchObject([{ title: "Gym lights", assignedUserId: company.technician.id }]);
+});

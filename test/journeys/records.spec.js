@@ -32,6 +32,20 @@ test("acceptance 6: an insulation resistance of 0.8 MΩ is marked failed", async
   await phone.see("1 failed");
 });
 
+test("the report preview warns of failed readings only", async ({ phone }) => {
+  await phone.tapAll("Test readings", "Add reading");
+  await phone.type("Circuit", "F3 Oven");
+  await phone.type("Value", "200");
+  await phone.tap("Save and add another");
+  await expect(phone.field("Value")).toHaveValue("");
+  await phone.type("Value", "0,8");
+  await phone.tap("Save reading");
+  await phone.control("Add reading").waitFor();
+  await phone.tapAll("Back", "Finish and sign");
+
+  await phone.see("1 test reading failed.");
+});
+
 test("tap budget: the next reading on the same circuit takes three taps", async ({ phone }) => {
   await phone.tapAll("Test readings", "Add reading");
   await phone.type("Circuit", "F3 Oven");

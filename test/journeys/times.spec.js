@@ -134,6 +134,23 @@ test("an overlap is rejected with a link to the other entry", async ({ phone, ge
   await expect.poll(getServerTimes).toEqual(["travel 60"]);
 });
 
+test("editing the form clears the overlap error", async ({ phone }) => {
+  await phone.tapAll("Kitchen rewiring", "Times", "Add time", "Save time", "Add time", "Save time");
+  await phone.see("This overlaps");
+
+  await phone.pick("Start, date", "2027-01-06");
+
+  await phone.seeNo("This overlaps");
+});
+
+test("moving the start to another day moves the end with it", async ({ phone, getServerTimes }) => {
+  await phone.tapAll("Kitchen rewiring", "Times", "Add time");
+  await phone.pick("Start, date", "2027-01-06");
+  await phone.tap("Save time");
+
+  await expect.poll(getServerTimes).toEqual(["work 60"]);
+});
+
 test("a timer left running overnight offers to set its real end", async ({ phone, getServerTimes }) => {
   await startWork(phone);
   await phone.setClock(toInstant("06:45", "2027-01-08"));

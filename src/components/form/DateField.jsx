@@ -8,12 +8,15 @@ import { localDate } from "@/utils/dates";
 import Field from "./Field";
 
 const PARTS = {
-  date: { icon: "calendar-outline", label: "common.dateOf" },
-  time: { icon: "clock-outline", label: "common.timeOf" },
+  date: { formatName: "dateWithWeekday", icon: "calendar-outline", label: "common.dateOf" },
+  time: { formatName: "time", icon: "clock-outline", label: "common.timeOf" },
 };
 
-/** A plain date, or `withTime` an instant. Android has no combined picker, so date and time are two buttons. */
-export default function DateField({ withTime, ...field }) {
+/**
+ * A plain date, or `withTime` an instant. Android has no combined picker, so date and time are two buttons.
+ * `onValueChange` receives the new and the previous value.
+ */
+export default function DateField({ withTime, onValueChange, ...field }) {
   const { t, format, language } = useWording();
   const { DatePicker } = useDevice();
   const [openPart, setOpenPart] = useState(null);
@@ -31,7 +34,7 @@ export default function DateField({ withTime, ...field }) {
             <ValueButton
               key={part}
               label={withTime ? t(PARTS[part].label, { label: field.label }) : field.label}
-              value={value ? format[part](value) : t("common.choose")}
+              value={value ? format[PARTS[part].formatName](value) : t("common.choose")}
               icon={PARTS[part].icon}
               onPress={() => open(part)}
               style={{ flexGrow: 1 }}
@@ -48,7 +51,9 @@ export default function DateField({ withTime, ...field }) {
               onCancel={() => setOpenPart(null)}
               onPick={(picked) => {
                 setOpenPart(null);
-                onChange(withTime ? picked.toISOString() : localDate(picked));
+                const newValue = withTime ? picked.toISOString() : localDate(picked);
+                onChange(newValue);
+                onValueChange?.(newValue, value);
               }}
             />
           )}

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { get } from "react-hook-form";
 import { createScreenInputs, inReadingOrder } from "@/components/ui/screenInputs";
 import { useNotices } from "@/contexts/NoticeContext";
@@ -15,6 +15,15 @@ export function useSubmit(form) {
   const [inputs] = useState(createScreenInputs);
   const [frame] = useState(() => ({ control: form.control, boxes: new Map() }));
   const isSaving = useRef(false);
+
+  // An error notice describes the submitted values, so the next edit invalidates it.
+  const { subscribe } = form;
+  useEffect(() => {
+    function clearErrorNotice() {
+      if (notices.store.getState().notice?.tone === "bad") notices.clear();
+    }
+    return subscribe({ formState: { values: true }, callback: clearErrorNotice });
+  }, [subscribe, notices]);
 
   async function showErrors(errors) {
     const faulty = [...frame.boxes].filter(([name]) => get(errors, name)).map(([, box]) => ({ box }));

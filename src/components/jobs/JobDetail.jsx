@@ -2,6 +2,7 @@ import { isLocked } from "@voltdocket/domain/jobs";
 import { router } from "expo-router";
 import { View } from "react-native";
 import JobTimers from "@/components/times/JobTimers";
+import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import Screen from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
@@ -17,6 +18,7 @@ export default function JobDetail({ job, records }) {
   const { t, format } = useWording();
   const actions = useJobActions();
   const isEditable = !isLocked(job);
+  const isReopened = job.status === "in_progress" && records.workReport.length > 0;
 
   return (
     <Screen
@@ -33,6 +35,7 @@ export default function JobDetail({ job, records }) {
       otherActions={[isEditable && job.status !== "completed" && actions.finish(job)]}
     >
       <LockedBanner job={job} />
+      {isReopened && <Banner tone="waiting" message={t("report.preview.changed")} />}
       <Card title={job.title}>
         <View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import DateField from "@/components/form/DateField";
 import FormScreen from "@/components/form/FormScreen";
 import TextField from "@/components/form/TextField";
+import Banner from "@/components/ui/Banner";
 import { goBack } from "@/components/ui/goBack";
+import { useAccount } from "@/contexts/AccountContext";
 import { useWording } from "@/contexts/WordingContext";
 import { useWorkspace } from "@/contexts/WorkspaceContext";
 import { useRecordForm } from "@/hooks/jobs/useRecordForm";
@@ -11,9 +13,9 @@ import CustomerFields from "./CustomerFields";
 import LockedBanner from "./LockedBanner";
 
 function startingValues(job) {
-  if (!job) return { plannedDate: localDate(), siteId: null, isTypedIn: false, place: {} };
+  if (!job) return { plannedDate: localDate(), siteId: null, isTypedIn: false, siteNames: {} };
   const { customerName, siteLabel, siteAddress } = job;
-  return { ...job, isTypedIn: !job.siteId, place: { customerName, siteLabel, siteAddress } };
+  return { ...job, isTypedIn: !job.siteId, siteNames: { customerName, siteLabel, siteAddress } };
 }
 
 /** Drops whichever way of naming the customer is not in use. A job that the office has linked keeps both. */
@@ -25,10 +27,12 @@ function withOneCustomer(values, job) {
 }
 
 const leaveJob = () => router.dismissAll();
+const openOfficeJobForm = () => router.dismissTo("/office/jobs/new", { withAnchor: true });
 
 export default function JobForm({ job, records }) {
   const { t } = useWording();
   const { userId } = useWorkspace();
+  const isOfficeUser = useAccount().session.user.role === "office";
   const form = useRecordForm({
     entity: "job",
     record: job,
@@ -62,6 +66,12 @@ export default function JobForm({ job, records }) {
       ]}
     >
       {job && <LockedBanner job={job} />}
+      {!job && isOfficeUser && (
+        <Banner
+          message={t("jobs.form.assignedToYou")}
+          action={{ label: t("jobs.form.assignToOther"), onPress: openOfficeJobForm }}
+        />
+      )}
       <TextField name="title" label={t("jobs.form.title")} placeholder={t("jobs.form.titleExample")} />
       <CustomerFields form={form} />
       <DateField name="plannedDate" label={t("jobs.form.plannedDate")} />

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import Field from "@/components/form/Field";
 import TextField from "@/components/form/TextField";
-import { placeOf } from "@/components/jobs/placeOf";
+import { getSiteNames, placeOf } from "@/components/jobs/placeOf";
 import SiteSearch from "@/components/jobs/SiteSearch";
 import Button from "@/components/ui/Button";
 import ValueButton from "@/components/ui/ValueButton";
@@ -20,8 +20,7 @@ export default function DeliveryField({ form }) {
     for (const [name, value] of Object.entries({ siteId, deliveryAddress, isTypedIn })) form.setValue(name, value);
   }
 
-  const chooseSite = ({ id, customerName, label: siteLabel, addressText: siteAddress }) =>
-    deliverTo({ siteId: id, deliveryAddress: deliveryAddressOf({ customerName, siteLabel, siteAddress }) });
+  const chooseSite = (site) => deliverTo({ siteId: site.id, deliveryAddress: deliveryAddressOf(getSiteNames(site)) });
 
   if (isTypedIn) {
     return (

@@ -1,4 +1,5 @@
 import { isLocked } from "@voltdocket/domain/jobs";
+import { assessReading } from "@voltdocket/domain/readings";
 import { isSameSnapshot } from "@voltdocket/domain/reports";
 import { router } from "expo-router";
 import LockedBanner from "@/components/jobs/LockedBanner";
@@ -26,6 +27,9 @@ export default function ReportPreview({ reports: { job, preview, standing, repla
   // Stopping work or travel also ends a break.
   const myTimer = myTimers.find((timer) => timer.type !== "break") ?? myTimers[0];
   const otherTimer = runningTimers.find((timer) => timer.userId !== userId);
+  const failedReadingCount = preview.snapshot.testReading.filter(
+    (reading) => assessReading(reading).pass === false,
+  ).length;
   const isHalfSigned = isCustomerDone(draft) && isSameSnapshot(draft.snapshot, preview.snapshot);
 
   async function begin() {
@@ -59,6 +63,9 @@ export default function ReportPreview({ reports: { job, preview, standing, repla
       {myTimer && <Banner tone="waiting" message={t("report.preview.myTimer", { entry: format.timeEntry(myTimer) })} />}
       {otherTimer && <Banner message={t("report.preview.otherTimer", { name: otherTimer.userName })} />}
       {!myTimer && isEmpty(preview.snapshot) && <Banner message={t("report.preview.empty")} />}
+      {failedReadingCount > 0 && (
+        <Banner tone="bad" message={t("report.preview.failedReadings", { count: failedReadingCount })} />
+      )}
       <ReportView report={preview} />
       <EarlierReports reports={replaced} />
     </Screen>

@@ -1,6 +1,8 @@
 import { isForgotten } from "@voltdocket/domain/timers";
 import { minutesBetween, TIME_TYPES, toWholeMinute } from "@voltdocket/domain/times";
+import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { useWatch } from "react-hook-form";
 import CheckField from "@/components/form/CheckField";
 import ChoiceField from "@/components/form/ChoiceField";
@@ -65,6 +67,11 @@ export default function TimeForm({ job, record }) {
   const { start, end, isRunning } = useWatch({ control: form.control });
   const minutes = minutesBetween(start, isRunning ? now : end);
 
+  /** Keeps the duration when `start` moves to another day. */
+  function shiftEndDate(newStart, previousStart) {
+    form.setValue("end", addDays(end, differenceInCalendarDays(newStart, previousStart)).toISOString());
+  }
+
   return (
     <RecordForm
       form={form}
@@ -76,7 +83,7 @@ export default function TimeForm({ job, record }) {
         label={t("times.type")}
         options={TIME_TYPES.map((value) => ({ value, label: t(`times.types.${value}`) }))}
       />
-      <DateField name="start" label={t("times.from")} withTime />
+      <DateField name="start" label={t("times.from")} withTime onValueChange={shiftEndDate} />
       {!isRunning && <DateField name="end" label={t("times.until")} withTime />}
       <Banner
         icon="timer-outline"

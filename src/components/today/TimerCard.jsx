@@ -37,6 +37,11 @@ export default function TimerCard({ day, now }) {
           {format.duration(timer ? minutesBetween(timer.start, now) : 0)}
         </Text>
         <Text>{timer ? timer.job?.title : next ? t("today.next", { job: next.job.title }) : t("today.allDone")}</Text>
+        {timer?.type === "break" && day.running.length > 1 && (
+          <Text variant="small" color="muted">
+            {t("today.breakDeducted")}
+          </Text>
+        )}
       </View>
       <TimerButtons running={day.running} onStart={start} onStop={timers.stop} />
       {next && <NextStep {...next} />}

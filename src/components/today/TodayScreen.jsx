@@ -11,6 +11,7 @@ import Heading from "@/components/ui/Heading";
 import LicenceBanner from "@/components/ui/LicenceBanner";
 import List from "@/components/ui/List";
 import Screen from "@/components/ui/Screen";
+import { useAccount } from "@/contexts/AccountContext";
 import { useWording } from "@/contexts/WordingContext";
 import { useWorkspace } from "@/contexts/WorkspaceContext";
 import { useDay } from "@/hooks/times/useDay";
@@ -21,12 +22,19 @@ import TimerCard from "./TimerCard";
 function NoJobs() {
   const { t } = useWording();
   const { sync } = useWorkspace();
+  const isOfficeUser = useAccount().session.user.role === "office";
   return (
     <>
       <EmptyState icon="briefcase-outline" title={t("today.noJobs")} />
       <ButtonRow
         actions={[
-          { kind: "main", icon: "plus", label: t("jobs.new"), onPress: () => router.navigate("/jobs/new") },
+          isOfficeUser && { kind: "main", label: t("today.openOffice"), onPress: () => router.navigate("/office") },
+          {
+            kind: isOfficeUser ? "outline" : "main",
+            icon: "plus",
+            label: t("jobs.new"),
+            onPress: () => router.navigate("/jobs/new"),
+          },
           { icon: "sync", label: t("today.sync"), onPress: () => sync.run() },
         ]}
       />

@@ -48,6 +48,8 @@ export default {
   },
   void: { title: "Auftrag trotz Unterschrift ändern?", confirm: "Ändern" },
   form: {
+    assignedToYou: "Dieser Auftrag wird Ihnen zugeteilt.",
+    assignToOther: "Für jemand anderen planen",
     editTitle: "Auftrag ändern",
     title: "Titel",
     titleExample: "Was ist zu tun?",

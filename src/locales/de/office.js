@@ -95,7 +95,8 @@ export default {
     heading: "Nach dem Export erhalten",
     changes: { new: "Nach dem Export ergänzt", edit: "Nach dem Export geändert", delete: "Nach dem Export gelöscht" },
     asExported: "So exportiert",
-    notBilled: "Das steht in keinem Export und ist daher nicht abgerechnet.",
+    notBilled:
+      "Das ist nicht abgerechnet. Verschieben Sie es auf einen anderen Auftrag, oder setzen Sie es selbst auf die Rechnung.",
     correction: "Das wird nicht noch einmal exportiert. Korrigieren Sie bei Bedarf die Rechnung.",
     move: "In anderen Auftrag verschieben",
     whichJob: "Zu welchem Auftrag soll es?",
@@ -115,6 +116,7 @@ export default {
     confirmedAt: "Bestätigt am",
     share: "Als CSV teilen",
     confirm: "Bestellung bestätigen",
+    hint: "Bestellen Sie selbst beim Großhändler. Die Bestätigung geht nur an den Monteur.",
     confirmedNow: "Bestellung bestätigt. Das Handy zeigt es an.",
     none: { sent: "Nichts zu bestätigen", confirmed: "Noch nichts bestätigt" },
     noneHint: "Bestellungen erscheinen hier, sobald ein Monteur sie sendet.",

@@ -38,7 +38,7 @@ export default {
     confirmed: "Bestätigt",
   },
   notes: {
-    queued: "Auf diesem Gerät gespeichert. Sie geht von selbst ans Büro, sobald Sie Empfang haben.",
+    queued: "Auf diesem Gerät gespeichert. Sie geht von selbst ans Büro, sobald die App geöffnet ist und Empfang hat.",
     refused: "Das Büro hat diese Bestellung nicht erhalten. Den Grund sehen Sie unter „Abgleich“.",
     sent: "Das Büro hat sie erhalten, aber noch nicht bestätigt.",
     confirmed: "Vom Büro bestätigt am %{time}.",

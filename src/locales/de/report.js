@@ -34,6 +34,10 @@ export default {
     waiting: "Es fehlt nur noch Ihre Unterschrift.",
     changed: "Der Auftrag wurde geändert. Der Bericht braucht eine neue Unterschrift.",
     empty: "Zu diesem Auftrag ist noch nichts erfasst. Gehen Sie zurück, um Zeiten und Material einzutragen.",
+    failedReadings: {
+      one: "1 Messung ist nicht bestanden. Sie ist im Bericht markiert.",
+      other: "%{count} Messungen sind nicht bestanden. Sie sind im Bericht markiert.",
+    },
     myTimer: "%{entry} läuft noch. Stoppen Sie die Zeit, dann steht sie im Bericht.",
     otherTimer: "Bei %{name} läuft noch eine Zeit. Sie steht nicht in diesem Bericht.",
     stopTimer: "Zeit stoppen",

@@ -10,7 +10,7 @@ export default {
   noReception: "Kein Empfang",
   noAnswer: "Der Server antwortet nicht",
   sendsByItself: "Sie können weiter arbeiten. Gesendet wird später von selbst.",
-  nothingToDo: "Neue Einträge werden von selbst gesendet, sobald Sie Empfang haben.",
+  nothingToDo: "Neue Einträge werden von selbst gesendet, solange die App geöffnet ist und Empfang hat.",
   notification: "Unter „Abgleich“ sehen Sie, was passiert ist. Nichts ist verloren.",
   pleaseCheck: "Bitte prüfen",
   waitingTitle: "Noch zu senden",

@@ -1,6 +1,8 @@
 export default {
   noJobs: "Heute keine Aufträge – neu anlegen oder abgleichen",
   sync: "Jetzt abgleichen",
+  openOffice: "Zum Büro",
+  breakDeducted: "Diese Pause wird von Ihrer Zeit abgezogen.",
   yourJobs: "Ihre Aufträge",
   noTimer: "Keine Zeit läuft",
   since: { work: "Arbeit seit %{start}", travel: "Fahrt seit %{start}", break: "Pause seit %{start}" },

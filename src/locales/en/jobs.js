@@ -48,6 +48,8 @@ export default {
   },
   void: { title: "Change a signed job?", confirm: "Change it" },
   form: {
+    assignedToYou: "This job will be yours.",
+    assignToOther: "Plan for someone else",
     editTitle: "Edit job",
     title: "Title",
     titleExample: "What is the job?",

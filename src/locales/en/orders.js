@@ -28,7 +28,7 @@ export default {
   },
   stages: { draft: "Draft", queued: "Waiting to send", refused: "Not sent", sent: "Sent", confirmed: "Confirmed" },
   notes: {
-    queued: "Saved on this phone. It goes to the office by itself once you have reception.",
+    queued: "Saved on this phone. It goes to the office by itself once the app is open and has reception.",
     refused: "The office did not get this order. The Sync tab says why.",
     sent: "The office has it, and has not confirmed it yet.",
     confirmed: "The office confirmed it on %{time}.",

@@ -34,6 +34,10 @@ export default {
     waiting: "Only your own signature is missing.",
     changed: "The job has changed since it was signed. The report needs a new signature.",
     empty: "Nothing is recorded on this job yet. Go back to add times and material.",
+    failedReadings: {
+      one: "1 test reading failed. It is marked in this report.",
+      other: "%{count} test readings failed. They are marked in this report.",
+    },
     myTimer: "%{entry} is still running. Stop it, and it goes on the report.",
     otherTimer: "%{name} still has a timer running. That time is not on this report.",
     stopTimer: "Stop my timer",

@@ -10,7 +10,7 @@ export default {
   noReception: "No reception",
   noAnswer: "The server is not answering",
   sendsByItself: "You can keep working. Your entries are sent automatically later.",
-  nothingToDo: "New entries are sent automatically whenever you have reception.",
+  nothingToDo: "New entries are sent automatically while the app is open and has reception.",
   notification: "Open the Sync tab to see what happened. Nothing is lost.",
   pleaseCheck: "Please check",
   waitingTitle: "Waiting to send",

@@ -1,6 +1,8 @@
 export default {
   noJobs: "No jobs today – create one or sync",
   sync: "Sync now",
+  openOffice: "Go to the office",
+  breakDeducted: "This break is taken off your time.",
   yourJobs: "Your jobs",
   noTimer: "No timer running",
   since: { work: "Working since %{start}", travel: "Travelling since %{start}", break: "On a break since %{start}" },

@@ -29,5 +29,5 @@ test("the platform's date picker sets a date field", async () => {
   await renderApp({ DatePicker, path: "/jobs/new" });
   await pickDate(new Date(2031, 2, 4));
 
-  expect(await screen.findByText("4 Mar 2031")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Tue,? 4 Mar 2031$/)).toBeOnTheScreen();
 });

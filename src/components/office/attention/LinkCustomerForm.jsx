@@ -12,7 +12,7 @@ const linkSchema = jobPlanSchema.pick({ siteId: true });
 export default function LinkCustomerForm({ job }) {
   const { t } = useWording();
   const { change } = useOfficeJobActions();
-  const form = useDraftForm({ schema: linkSchema, defaultValues: { siteId: null, place: {} } });
+  const form = useDraftForm({ schema: linkSchema, defaultValues: { siteId: null, siteNames: {} } });
 
   async function save(link) {
     if (await change(job, link, t("office.link.saved"))) goBack();
@@ -33,7 +33,7 @@ export default function LinkCustomerForm({ job }) {
       <SiteField
         form={form}
         addLabel={t("office.link.addCustomer")}
-        newCustomer={{ name: job.typedCustomerName, addressText: job.typedAddress }}
+        newCustomerParams={{ name: job.typedCustomerName, addressText: job.typedAddress, linkJobId: job.id }}
       />
     </FormScreen>
   );

@@ -11,8 +11,11 @@ import CustomerFields from "./CustomerFields";
 import { customerRoute } from "./customerRoutes";
 import SiteFields from "./SiteFields";
 
-/** `returnTo` is the path of a form that needs a site. It receives the new one as its `addedSiteId` parameter. */
-export default function NewCustomerForm({ initialValues, returnTo }) {
+/**
+ * `linkJobId` names a job to link to the new site, which completes the link form below this one.
+ * Otherwise, `returnTo` is the path of a form that receives the new site as its `addedSiteId` parameter.
+ */
+export default function NewCustomerForm({ initialValues, linkJobId, returnTo }) {
   const { t } = useWording();
   const device = useDevice();
   const act = useOfficeAction();
@@ -23,12 +26,14 @@ export default function NewCustomerForm({ initialValues, returnTo }) {
   const form = useDraftForm({ schema: newCustomerSchema, defaultValues, draftKey });
 
   async function save({ label, addressText, ...customer }) {
-    const addBoth = async (api) => {
+    const createCustomer = async (api) => {
       await api.put(`/office/customers/${customerId}`, customer);
       await api.put(`/office/sites/${siteId}`, { customerId, label, addressText });
+      if (linkJobId) await api.patch(`/office/jobs/${linkJobId}`, { siteId });
     };
-    await act(addBoth, { message: t("directory.saved") });
-    if (returnTo) router.dismissTo({ pathname: returnTo, params: { addedSiteId: siteId } });
+    await act(createCustomer, { message: t(linkJobId ? "office.link.saved" : "directory.saved") });
+    if (linkJobId) router.dismiss(2);
+    else if (returnTo) router.dismissTo({ pathname: returnTo, params: { addedSiteId: siteId } });
     else router.replace(customerRoute(customerId));
   }
 

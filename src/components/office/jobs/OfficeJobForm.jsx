@@ -20,13 +20,20 @@ function startingValues(job, people) {
     const technicians = people.filter(({ role }) => role === "technician");
     return {
       siteId: null,
-      place: {},
+      siteNames: {},
       plannedDate: localDate(),
       assignedUserId: technicians.length === 1 ? technicians[0].id : null,
     };
   }
   const { title, description, plannedDate, siteId, assignedUserId, customerName, siteLabel, siteAddress } = job;
-  return { title, description, plannedDate, siteId, assignedUserId, place: { customerName, siteLabel, siteAddress } };
+  return {
+    title,
+    description,
+    plannedDate,
+    siteId,
+    assignedUserId,
+    siteNames: { customerName, siteLabel, siteAddress },
+  };
 }
 
 export default function OfficeJobForm({ job, team }) {

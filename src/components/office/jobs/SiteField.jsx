@@ -2,30 +2,19 @@ import { router, useLocalSearchParams, usePathname } from "expo-router";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import Field from "@/components/form/Field";
-import { placeOf } from "@/components/jobs/placeOf";
+import { getSiteNames } from "@/components/jobs/placeOf";
+import SiteIdField from "@/components/jobs/SiteIdField";
+import SiteResults from "@/components/jobs/SiteResults";
 import { customerRoute } from "@/components/office/customers/customerRoutes";
 import Button from "@/components/ui/Button";
 import Loaded from "@/components/ui/Loaded";
-import Row from "@/components/ui/Row";
-import RowCard from "@/components/ui/RowCard";
 import SearchField from "@/components/ui/SearchField";
-import Text from "@/components/ui/Text";
-import ValueButton from "@/components/ui/ValueButton";
 import { useWording } from "@/contexts/WordingContext";
 import { useActiveSites, useSite } from "@/hooks/office/useOfficeJobs";
 import { NEW } from "@/utils/routes";
 
-const SHOWN = 4;
-
-const placeOfSite = (site) => ({
-  customerName: site.customerName,
-  siteLabel: site.label,
-  siteAddress: site.addressText,
-});
-
 function selectSite(setValue, site) {
-  setValue("place", placeOfSite(site));
+  setValue("siteNames", getSiteNames(site));
   setValue("siteId", site.id, { shouldValidate: true });
 }
 
@@ -39,35 +28,23 @@ function useAddedSite({ setValue }) {
   }, [addedSite, setValue]);
 }
 
-function SiteChoices({ addAction, onChoose }) {
+function OfficeSiteSearch({ addAction, onSelect }) {
   const { t } = useWording();
   const [search, setSearch] = useState("");
-  const sites = useActiveSites(search);
+  const sitesQuery = useActiveSites(search);
 
   return (
     <View className="gap-2">
       <SearchField label={t("jobs.form.searchSites")} value={search} onChangeText={setSearch} />
-      <Loaded query={sites}>
-        {(found) => (
+      <Loaded query={sitesQuery}>
+        {(sites) => (
           <>
-            <RowCard>
-              {found.slice(0, SHOWN).map((site) => (
-                <Row
-                  key={site.id}
-                  title={site.customerName}
-                  detail={placeOf(placeOfSite(site))}
-                  onPress={() => onChoose(site)}
-                />
-              ))}
-            </RowCard>
-            {found.length === 0 && (
-              <Text color="muted">{t(search ? "jobs.form.noSiteFound" : "office.form.noCustomers")}</Text>
-            )}
-            {found.length > SHOWN && (
-              <Text variant="small" color="muted">
-                {t("jobs.form.moreSites")}
-              </Text>
-            )}
+            <SiteResults
+              sites={sites}
+              search={search}
+              noSitesMessage={t("office.form.noCustomers")}
+              onSelect={onSelect}
+            />
             <Button icon="plus" {...addAction} />
           </>
         )}
@@ -77,34 +54,21 @@ function SiteChoices({ addAction, onChoose }) {
 }
 
 /**
- * Chooses among the office's sites, released or not. The form keeps the site's names in `place`.
- * The `addLabel` button opens the new-customer form, prefilled with `newCustomer`.
+ * Chooses among the office's sites, released or not. The form keeps the site's names in `siteNames`.
+ * The `addLabel` button opens the new-customer form with `newCustomerParams` as its route parameters.
  */
-export default function SiteField({ form, addLabel, newCustomer }) {
-  const { t } = useWording();
+export default function SiteField({ form, addLabel, newCustomerParams }) {
   const returnTo = usePathname();
-  const place = useWatch({ control: form.control, name: "place" });
-  const label = t("jobs.form.site");
-  const addCustomer = () => router.push({ pathname: customerRoute(NEW), params: { ...newCustomer, returnTo } });
+  const siteNames = useWatch({ control: form.control, name: "siteNames" });
+  const addCustomer = () => router.push({ pathname: customerRoute(NEW), params: { ...newCustomerParams, returnTo } });
   useAddedSite(form);
 
   return (
-    <Field name="siteId" label={label}>
-      {({ value, onChange }) =>
-        value ? (
-          <ValueButton
-            label={label}
-            value={`${place.customerName}\n${placeOf(place)}`}
-            icon="chevron-down"
-            onPress={() => onChange(null)}
-          />
-        ) : (
-          <SiteChoices
-            addAction={{ label: addLabel, onPress: addCustomer }}
-            onChoose={(site) => selectSite(form.setValue, site)}
-          />
-        )
-      }
-    </Field>
+    <SiteIdField siteNames={siteNames}>
+      <OfficeSiteSearch
+        addAction={{ label: addLabel, onPress: addCustomer }}
+        onSelect={(site) => selectSite(form.setValue, site)}
+      />
+    </SiteIdField>
   );
 }

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { inOneLine } from "@/components/office/jobs/inOneLine";
 import { jobRoute } from "@/components/office/jobs/officeRoutes";
 import RecordRow from "@/components/office/jobs/RecordRow";
+import Banner from "@/components/ui/Banner";
 import Card from "@/components/ui/Card";
 import Fact from "@/components/ui/Fact";
 import Heading from "@/components/ui/Heading";
@@ -22,6 +23,7 @@ export default function OfficeOrderDetail({ order }) {
 
   return (
     <Screen title={t("office.orders.title")} mainAction={mainAction} otherActions={otherActions}>
+      {order.status === "sent" && <Banner message={t("office.orders.hint")} />}
       <Card title={t("office.orders.neededBy", { date: format.date(order.neededBy) })}>
         <OfficeOrderStatus status={order.status} />
         <Fact label={t("office.orders.deliverTo")} value={order.deliveryAddress} />
