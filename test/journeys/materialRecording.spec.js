@@ -147,6 +147,17 @@ test("one of the lines behind a sum can be changed, and another removed", async 
   await expect(phone.control(CABLE)).toContainText("20 m");
 });
 
+test("a wrongly recorded article can be removed from the picker", async ({ company, office, openPhone }) => {
+  const { phone } = await openPicker({ company, office, openPhone });
+  await addArticle(phone, CABLE, TWELVE_METRES);
+  await phone.see(`12 m added: ${CABLE}`);
+
+  await phone.tapAll(CABLE, "Change", "Delete");
+
+  await expect(phone.field(SEARCH_FIELD)).toBeVisible();
+  await expect(phone.control(CABLE)).not.toContainText("on this job");
+});
+
 test("material that is not listed starts from the query", async ({ company, office, openPhone }) => {
   const { phone } = await openPicker({ company, office, openPhone });
   await phone.type(SEARCH_FIELD, "Zyxxo 77");

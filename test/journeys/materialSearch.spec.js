@@ -38,6 +38,19 @@ test("a typo is corrected, and the notice names the word that was searched", asy
   await expect(getPickerRows(phone).first()).toContainText("Junction box");
 });
 
+test("results that lack a typed word offer to type the article in without scrolling", async ({
+  company,
+  office,
+  openPhone,
+}) => {
+  const { phone } = await openPicker({ company, office, openPhone }, { articles: createClips(60) });
+
+  await phone.type(SEARCH_FIELD, "zyxxo clip");
+
+  await phone.see("Searched without “zyxxo”.");
+  await expect(phone.control("Not listed? Type it in")).toBeInViewport();
+});
+
 test("the matched parts of a text are bold", async ({ company, office, openPhone }) => {
   const { phone } = await openPicker({ company, office, openPhone });
 

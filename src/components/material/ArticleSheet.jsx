@@ -4,16 +4,21 @@ import { isUnusuallyLarge } from "@voltdocket/domain/materialAmounts";
 import { useState } from "react";
 import { View } from "react-native";
 import Button from "@/components/ui/Button";
+import Pill from "@/components/ui/Pill";
+import { DOUBLE_TAP_MILLIS } from "@/components/ui/Tappable";
 import { useWording } from "@/contexts/WordingContext";
 import { useFavourite } from "@/hooks/material/useFavourite";
+import { useHasLasted } from "@/hooks/useHasLasted";
 import AmountSheet from "./AmountSheet";
 import ArticleFacts from "./ArticleFacts";
 import UnitSelect from "./UnitSelect";
 
-export default function ArticleSheet({ article, onAdd, onClose }) {
+/** `recordedLabel` words what is recorded of `article` already, if anything, and `onChangeRecorded` opens that. */
+export default function ArticleSheet({ article, recordedLabel, onChangeRecorded, onAdd, onClose }) {
   const { t, format } = useWording();
   const { isFavourite, toggle } = useFavourite(article.id);
   const [unit, setUnit] = useState(article.unit);
+  const isResting = !useHasLasted(DOUBLE_TAP_MILLIS);
   const inWords = (quantity) => ({ amount: format.quantity(quantity, unit) });
 
   function warningFor(quantity) {
@@ -30,7 +35,10 @@ export default function ArticleSheet({ article, onAdd, onClose }) {
       warningFor={warningFor}
       addLabel={(quantity) => t("material.addAmount", inWords(quantity))}
       onAdd={(quantity) =>
-        onAdd([lineFromArticle(article, { quantity, unit })], t("material.added", inWords(quantity)))
+        onAdd(
+          [lineFromArticle(article, { quantity, unit })],
+          t("material.added", { ...inWords(quantity), text: article.text }),
+        )
       }
       onClose={onClose}
     >
@@ -42,9 +50,18 @@ export default function ArticleSheet({ article, onAdd, onClose }) {
           aria-checked={isFavourite}
           icon={isFavourite ? "star" : "star-outline"}
           label={t("material.favourite")}
+          isResting={isResting}
           onPress={toggle}
         />
       </View>
+      {recordedLabel && (
+        <View className="-mb-4 mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="shrink">
+            <Pill tone="good" icon="check" label={recordedLabel} />
+          </View>
+          <Button kind="link" label={t("material.change")} isResting={isResting} onPress={onChangeRecorded} />
+        </View>
+      )}
     </AmountSheet>
   );
 }

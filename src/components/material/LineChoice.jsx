@@ -6,13 +6,13 @@ import Text from "@/components/ui/Text";
 import { useWording } from "@/contexts/WordingContext";
 
 /** The single lines behind a sum, of which one can be changed. */
-export default function LineChoice({ sum, onChoose, onClose }) {
+export default function LineChoice({ lines, onChoose, onClose }) {
   const { t, format } = useWording();
   return (
-    <Sheet title={sum.text} onClose={onClose} footer={<Button label={t("common.cancel")} onPress={onClose} />}>
+    <Sheet title={lines[0].text} onClose={onClose} footer={<Button label={t("common.cancel")} onPress={onClose} />}>
       <Text color="muted">{t("material.lines.which")}</Text>
       <RowCard>
-        {sum.lines.map((line) => (
+        {lines.map((line) => (
           <Row
             key={line.id}
             title={format.quantity(line.quantity, line.unit)}

@@ -1,7 +1,6 @@
 import { isLocked } from "@voltdocket/domain/jobs";
 import { sumLines } from "@voltdocket/domain/material";
 import { router } from "expo-router";
-import { useState } from "react";
 import LockedBanner from "@/components/jobs/LockedBanner";
 import { SECTION_ICONS } from "@/components/jobs/sectionIcons";
 import { useJobActions } from "@/components/jobs/useJobActions";
@@ -11,21 +10,16 @@ import Row from "@/components/ui/Row";
 import RowCard from "@/components/ui/RowCard";
 import Screen from "@/components/ui/Screen";
 import { useWording } from "@/contexts/WordingContext";
-import { formRoute, sectionRoute } from "@/utils/routes";
-import LineChoice from "./LineChoice";
+import { sectionRoute } from "@/utils/routes";
+import { useLineOpener } from "./useLineOpener";
 
 /** A job's material, with the lines of one article, unit and price summed. */
 export default function MaterialList({ job, records }) {
   const { t, format } = useWording();
   const { addMaterial } = useJobActions();
-  const [unfolded, setUnfolded] = useState(null);
+  const { openLines, lineChoice } = useLineOpener();
   const sums = sumLines(records.materialLine);
 
-  function openLine(line) {
-    setUnfolded(null);
-    router.navigate(formRoute("materialLine", line));
-  }
-  const openSum = (sum) => (sum.lines.length === 1 ? openLine(sum.lines[0]) : setUnfolded(sum));
   const saveAsSet = () => router.navigate(`${sectionRoute("materialLine", job.id)}/set`);
 
   return (
@@ -50,11 +44,11 @@ export default function MaterialList({ job, records }) {
             title={sum.text}
             detail={sum.articleNo || t("material.lines.typedIn")}
             trailing={<Pill label={format.quantity(sum.quantity, sum.unit)} />}
-            onPress={isLocked(job) ? undefined : () => openSum(sum)}
+            onPress={isLocked(job) ? undefined : () => openLines(sum.lines)}
           />
         ))}
       </RowCard>
-      {unfolded && <LineChoice sum={unfolded} onChoose={openLine} onClose={() => setUnfolded(null)} />}
+      {lineChoice}
     </Screen>
   );
 }

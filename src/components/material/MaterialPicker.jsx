@@ -7,6 +7,7 @@ import SearchField from "@/components/ui/SearchField";
 import { useWording } from "@/contexts/WordingContext";
 import { MAX_QUERY_LENGTH } from "@/database/catalogue/search/search";
 import { useCatalogueSummary, useFindScanned } from "@/hooks/material/useCatalogue";
+import { useRecordedLabels } from "@/hooks/material/useRecordedLabels";
 import { useShowProblem } from "@/hooks/useShowProblem";
 import ArticleSheet from "./ArticleSheet";
 import PickerLists from "./PickerLists";
@@ -18,13 +19,23 @@ import UnlistedForm from "./UnlistedForm";
  *
  * - `lines` are those chosen so far, and `describeAmount("12 m")` words the pill on their articles.
  * - `onAdd(lines, message)` stores new lines and announces it. It gives null if the user called that off.
+ * - `onChangeLines(lines)` opens the chosen lines of one article for changing. Without it the picker closes.
  * - `draftKey` keeps what was typed in for material that is not listed.
  */
-export default function MaterialPicker({ subtitle, lines, describeAmount, onAdd, onDone = goBack, draftKey }) {
+export default function MaterialPicker({
+  subtitle,
+  lines,
+  describeAmount,
+  onAdd,
+  onDone = goBack,
+  onChangeLines = () => onDone(),
+  draftKey,
+}) {
   const { t } = useWording();
   const showProblem = useShowProblem();
   const findScanned = useFindScanned();
   const summary = useCatalogueSummary();
+  const getRecordedLabel = useRecordedLabels(lines, describeAmount);
   const [text, setText] = useState("");
   const [browsing, setBrowsing] = useState({ tab: "recent", groupPath: [] });
   const [article, setArticle] = useState(null);
@@ -48,6 +59,12 @@ export default function MaterialPicker({ subtitle, lines, describeAmount, onAdd,
     awaitsNextScan.current = true;
     setText("");
     setArticle(scanned);
+  }
+
+  function changeRecorded() {
+    awaitsNextScan.current = false;
+    setArticle(null);
+    onChangeLines(lines.filter((line) => line.materialId === article.id));
   }
 
   function stepBack() {
@@ -90,15 +107,22 @@ export default function MaterialPicker({ subtitle, lines, describeAmount, onAdd,
             summary={loaded}
             browsing={browsing}
             onBrowse={setBrowsing}
-            lines={lines}
-            describeAmount={describeAmount}
+            getRecordedLabel={getRecordedLabel}
             onPickArticle={setArticle}
             onPickSet={setSet}
             onTypeIn={setUnlistedText}
           />
         )}
       </Loaded>
-      {article && <ArticleSheet article={article} onAdd={onAdd} onClose={() => setArticle(null)} />}
+      {article && (
+        <ArticleSheet
+          article={article}
+          recordedLabel={getRecordedLabel(article)}
+          onChangeRecorded={changeRecorded}
+          onAdd={onAdd}
+          onClose={() => setArticle(null)}
+        />
+      )}
       {set && <SetSheet set={set} onAdd={onAdd} onClose={() => setSet(null)} />}
     </Screen>
   );

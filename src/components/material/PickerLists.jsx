@@ -1,4 +1,3 @@
-import { sumAmounts } from "@voltdocket/domain/materialAmounts";
 import { memo } from "react";
 import Button from "@/components/ui/Button";
 import Segments from "@/components/ui/Segments";
@@ -17,18 +16,10 @@ const TABS = { recent: RecentList, favourites: FavouriteList, sets: SetList, gro
 const PADDING = { padding: 16, paddingTop: 4 };
 
 /** What stands under the search field: the results for `text`, or before any typing the `browsing` tab. */
-function PickerLists({ text, summary, browsing, onBrowse, lines, describeAmount, onPickArticle, onPickSet, onTypeIn }) {
-  const { t, format } = useWording();
+function PickerLists({ text, summary, browsing, onBrowse, getRecordedLabel, onPickArticle, onPickSet, onTypeIn }) {
+  const { t } = useWording();
   const progress = useIsDownloadUnfinished() && <DownloadProgress />;
   const showsSupplier = summary.supplierCount > 1;
-  const amounts = sumAmounts(lines);
-
-  function amountOf(article) {
-    const taken = amounts.filter((line) => line.materialId === article.id);
-    return taken.length > 0
-      ? describeAmount(taken.map(({ quantity, unit }) => format.quantity(quantity, unit)).join(" + "))
-      : null;
-  }
 
   const list = {
     divided: true,
@@ -36,7 +27,7 @@ function PickerLists({ text, summary, browsing, onBrowse, lines, describeAmount,
     header: progress,
     footer: <Button label={t("material.typeIn.open")} onPress={() => onTypeIn(text.trim())} />,
     renderItem: (article) => (
-      <ArticleRow article={article} amount={amountOf(article)} summary={summary} onPick={onPickArticle} />
+      <ArticleRow article={article} amount={getRecordedLabel(article)} summary={summary} onPick={onPickArticle} />
     ),
   };
   if (!summary.hasArticles) return <CatalogueMissing list={list} />;

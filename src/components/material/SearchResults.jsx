@@ -5,7 +5,7 @@ import List from "@/components/ui/List";
 import { useWording } from "@/contexts/WordingContext";
 import { useArticleSearch } from "@/hooks/material/useCatalogue";
 
-export default function SearchResults({ text, header, ...list }) {
+export default function SearchResults({ text, header, footer, ...list }) {
   const { t } = useWording();
   const query = useArticleSearch(text);
   const { articles, corrections = [], leftOut = [], isPartial, text: answeredText } = query.data ?? {};
@@ -17,6 +17,8 @@ export default function SearchResults({ text, header, ...list }) {
     ...leftOut.map((word) => t("material.search.leftOut", { word })),
     ...(isPartial ? [t("material.search.partial")] : []),
   ];
+  // Results that lack a typed word may all be wrong, so the way to type the article in comes before them.
+  const lacksWords = isPartial || leftOut.length > 0;
 
   return (
     <List
@@ -27,9 +29,11 @@ export default function SearchResults({ text, header, ...list }) {
           <>
             {header}
             {changes.length > 0 && <Banner icon="spellcheck" message={changes.join(" ")} />}
+            {lacksWords && footer}
           </>
         )
       }
+      footer={!lacksWords && footer}
       empty={<EmptyState icon="magnify" title={t("material.search.nothing")} message={t("material.search.advice")} />}
       {...list}
     />

@@ -3,15 +3,19 @@ import { useState } from "react";
 import { View } from "react-native";
 import Button from "@/components/ui/Button";
 import Fact from "@/components/ui/Fact";
+import { DOUBLE_TAP_MILLIS } from "@/components/ui/Tappable";
 import { useWording } from "@/contexts/WordingContext";
 import { useWorkspace } from "@/contexts/WorkspaceContext";
 import { useSetActions } from "@/hooks/material/useMaterialSets";
+import { useHasLasted } from "@/hooks/useHasLasted";
 import AmountSheet from "./AmountSheet";
 
 export default function SetSheet({ set, onAdd, onClose }) {
   const { t, format } = useWording();
   const { catalogue } = useWorkspace();
   const { deleteSet } = useSetActions();
+  // The second tap of a double tap on the set's row must not delete it.
+  const isResting = !useHasLasted(DOUBLE_TAP_MILLIS);
   const [showsLines, setShowsLines] = useState(false);
 
   async function add(times) {
@@ -42,6 +46,7 @@ export default function SetSheet({ set, onAdd, onClose }) {
           color="bad"
           icon="trash-can-outline"
           label={t("material.sets.delete")}
+          isResting={isResting}
           onPress={() => deleteSet(set).finally(onClose)}
         />
       </View>

@@ -12,7 +12,7 @@ export default function UnlistedForm({ text, subtitle, draftKey, onAdd, onClose 
   const form = useDraftForm({ schema, draftKey, defaultValues: { text, quantity: "1", unit: "piece" } });
 
   async function add(line) {
-    const message = t("material.added", { amount: format.quantity(line.quantity, line.unit) });
+    const message = t("material.added", { amount: format.quantity(line.quantity, line.unit), text: line.text });
     const isAdded = (await onAdd([line], message)) !== null;
     if (isAdded) onClose();
     return isAdded;
