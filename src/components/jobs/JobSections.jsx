@@ -58,11 +58,11 @@ export default function JobSections({ job, records }) {
           title={t(`jobs.sections.${entity}`)}
           detail={records[entity].length > 0 ? summaries[entity] : nothingIn(entity)}
           onPress={() => router.navigate(sectionRoute(entity, job.id))}
-          trailing={
-            entity === "testReading" &&
-            failedCount > 0 && <Pill tone="bad" label={t("jobs.counts.failed", { count: failedCount })} />
-          }
-        />
+        >
+          {entity === "testReading" && failedCount > 0 && (
+            <Pill tone="bad" label={t("jobs.counts.failed", { count: failedCount })} />
+          )}
+        </Row>
       ))}
     </RowCard>
   );
