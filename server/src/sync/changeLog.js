@@ -1,7 +1,7 @@
 import { ENTITIES } from "@voltdocket/domain/records";
 import { findRecords } from "./recordTables.js";
 
-export const LOGGED_CHANGES = `SELECT change.*, users.display_name AS user_name
+const LOGGED_CHANGES = `SELECT change.*, users.display_name AS user_name
   FROM record_changes AS change JOIN users ON users.id = change.user_id`;
 
 const tombstoneOf = ({ id, jobId, rev, userId, userName, updatedAt }) => ({

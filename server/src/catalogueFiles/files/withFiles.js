@@ -16,7 +16,7 @@ const SIGNATURES = { "504b0304": "zip", "504b0506": "zip", d0cf11e0: "otherSprea
 
 export const totalSize = (files) => files.reduce((sum, file) => sum + file.size, 0);
 
-export const toMegabytes = (bytes) => bytes / 1024 / 1024;
+const toMegabytes = (bytes) => bytes / 1024 / 1024;
 
 async function readHead(file) {
   let head = Buffer.alloc(0);

@@ -5,7 +5,7 @@ import { selectPage } from "../pages.js";
 export const IS_UNLOCKED = "status NOT IN ('exported', 'invoiced')";
 
 /** Selects what a list shows of a job, and any further `columns`. */
-export const jobSummaries = (...columns) => `
+const jobSummaries = (...columns) => `
   SELECT jobs.id, jobs.number, jobs.title, jobs.status, jobs.planned_date, jobs.site_id, jobs.assigned_user_id,
     users.display_name AS assigned_user_name, customers.number AS customer_number,
     coalesce(customers.name, jobs.typed_customer_name) AS customer_name, coalesce(sites.label, '') AS site_label,
