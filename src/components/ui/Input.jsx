@@ -25,7 +25,7 @@ export default function Input({
   const input = useRef(null);
   const entry = useMemo(() => ({ box, input }), []);
   const isFocused = useStore(screenInputs.store).focused === entry;
-  const { fontSize, fontFamily } = TYPE[variant];
+  const { fontSize, fontFamily, lineHeight } = TYPE[variant];
 
   useEffect(() => screenInputs.register(entry), [screenInputs, entry]);
   useImperativeHandle(ref, () => input.current);
@@ -60,7 +60,10 @@ export default function Input({
           fontSize,
           backgroundColor: "transparent",
         }}
-        contentStyle={[{ fontFamily, minWidth: 0 }, multiline && { minHeight: 112, paddingTop: 14, paddingBottom: 14 }]}
+        contentStyle={[
+          { fontFamily, minWidth: 0 },
+          multiline && { lineHeight, minHeight: 112, paddingTop: 14, paddingBottom: 14 },
+        ]}
         {...props}
       />
       {trailing ? <View className="max-w-full pr-2">{trailing}</View> : null}
