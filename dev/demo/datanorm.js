@@ -40,7 +40,7 @@ const VERSIONS = {
 };
 
 /** Writes articles and their groups as one DATANORM file, in pieces, so that a million need little memory. */
-function* datanormChunks(articles, { version = 5, supplier = "Example wholesale" } = {}) {
+function* generateDatanormChunks(articles, { version = 5, supplier = "Example wholesale" } = {}) {
   const layout = VERSIONS[version];
   const encode = (lines) => iconv.encode(lines.map((line) => `${line}\r\n`).join(""), "cp850");
   const writtenGroups = new Set();
@@ -60,4 +60,4 @@ function* datanormChunks(articles, { version = 5, supplier = "Example wholesale"
   yield encode(lines);
 }
 
-export const toDatanorm = (articles, options) => Buffer.concat([...datanormChunks(articles, options)]);
+export const toDatanorm = (articles, options) => Buffer.concat([...generateDatanormChunks(articles, options)]);

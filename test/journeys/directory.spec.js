@@ -52,7 +52,7 @@ test("the office finds a customer, corrects it, and adds and deactivates a site"
 }) => {
   await office.addCustomer({ name: "Northside School", number: "7", sites: [] });
   const bakery = await office.addCustomer();
-  const activeSites = async () =>
+  const listActiveSites = async () =>
     (await office.api.get("/office/sites", { customerId: bakery.id, active: true })).items.map((site) => site.label);
   const phone = await openPhone(company.office);
   await phone.goTo("/office/customers");
@@ -77,9 +77,9 @@ test("the office finds a customer, corrects it, and adds and deactivates a site"
   await phone.tap("Edit site");
   await phone.tap("Deactivate");
   await phone.see("not offered for new work");
-  expect(await activeSites()).toEqual(["Store"]);
+  expect(await listActiveSites()).toEqual(["Store"]);
 
   await phone.tap("Undo");
   await phone.see("Undone");
-  expect(await activeSites()).toEqual(["Ground floor", "Store"]);
+  expect(await listActiveSites()).toEqual(["Ground floor", "Store"]);
 });

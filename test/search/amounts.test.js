@@ -3,10 +3,10 @@ import { test } from "node:test";
 import { isUnusuallyLarge, multiplyLines, sumAmounts } from "@voltdocket/domain/materialAmounts";
 import { DELETE_KEY, pressKey } from "../../src/utils/keypad.js";
 
-const type = (keys) => [...keys].reduce((typed, key) => pressKey(typed, key === "<" ? DELETE_KEY : key), "");
+const pressKeys = (keys) => [...keys].reduce((typed, key) => pressKey(typed, key === "<" ? DELETE_KEY : key), "");
 
 test("the keypad only ever makes a number that can be saved, or zero", () => {
-  const typed = ["12", "007", ".5", "1..5", "0.12345", "12345678", "12<5", "1<<"].map(type);
+  const typed = ["12", "007", ".5", "1..5", "0.12345", "12345678", "12<5", "1<<"].map(pressKeys);
   assert.deepEqual(typed, ["12", "7", "0.5", "1.5", "0.123", "123456", "15", ""]);
 });
 

@@ -3,12 +3,12 @@ import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { mergeAfterDownloads } from "../../src/database/catalogue/mergeIndex.js";
 import { createStore } from "../../src/utils/store.js";
-import { openCatalogue, receive } from "../support/catalogue.js";
+import { openCatalogue, storeArticles } from "../support/catalogue.js";
 
 /** Stores three pages, then reports `downloadState`. Returns the catalogue and the segment count of its index. */
 async function finishDownload(downloadState) {
   const { master, catalogue } = await openCatalogue();
-  for (const id of [1, 2, 3]) await receive(master, [{ id, text: `Box ${id}` }]);
+  for (const id of [1, 2, 3]) await storeArticles(master, [{ id, text: `Box ${id}` }]);
   const masterDownload = createStore({});
   const stopMerging = mergeAfterDownloads(master.db, masterDownload);
 

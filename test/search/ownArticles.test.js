@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { lineFromArticle } from "@voltdocket/domain/material";
 import { subDays } from "date-fns/subDays";
-import { receive } from "../support/catalogue.js";
+import { storeArticles } from "../support/catalogue.js";
 import { addLine, addTypedJob } from "../support/fieldWork.js";
 import { openPhone } from "../support/phone.js";
 import { startTestServer } from "../support/server.js";
@@ -17,49 +17,49 @@ const ARTICLES = [
 
 const server = await startTestServer();
 after(() => server.stop());
-const idsOf = (articles) => articles.map((article) => article.id);
+const getIds = (articles) => articles.map((article) => article.id);
 
-async function technicianAtWork(context) {
+async function openPhoneWithJob(context) {
   const phone = await openPhone(server, (await server.createCompany()).technician);
   context.after(() => phone.close());
-  await receive(phone.master, ARTICLES);
+  await storeArticles(phone.master, ARTICLES);
   const job = await addTypedJob(phone);
 
-  async function record(id, daysAgo = 0) {
+  async function recordArticle(id, daysAgo = 0) {
     const [article] = await phone.catalogue.articles([id]);
     const createdAt = subDays(new Date(), daysAgo).toISOString();
     return addLine(phone, job, { ...lineFromArticle(article, { quantity: "1" }), createdAt });
   }
-  return { phone, record, search: async (typed) => idsOf((await phone.catalogue.search(typed)).articles) };
+  return { phone, recordArticle, search: async (typed) => getIds((await phone.catalogue.search(typed)).articles) };
 }
 
 test("Recent goes by how often and how lately", async (context) => {
-  const { phone, record } = await technicianAtWork(context);
-  for (const daysAgo of [92, 91, 90]) await record(1, daysAgo);
-  for (const daysAgo of [3, 2]) await record(2, daysAgo);
-  await record(3);
+  const { phone, recordArticle } = await openPhoneWithJob(context);
+  for (const daysAgo of [92, 91, 90]) await recordArticle(1, daysAgo);
+  for (const daysAgo of [3, 2]) await recordArticle(2, daysAgo);
+  await recordArticle(3);
 
-  assert.deepEqual(idsOf(await phone.catalogue.recent()), [2, 3, 1]);
+  assert.deepEqual(getIds(await phone.catalogue.recent()), [2, 3, 1]);
 });
 
 test("an exact number comes first, then what is used, then favourites, then the closest text", async (context) => {
-  const { phone, record, search } = await technicianAtWork(context);
+  const { phone, recordArticle, search } = await openPhoneWithJob(context);
   assert.deepEqual(await search("box"), [1, 2, 3, 4]);
-  await record(4);
+  await recordArticle(4);
   await phone.add("favourite", { materialId: 3 });
 
   assert.deepEqual(await search("box"), [4, 3, 1, 2]);
   assert.deepEqual(await search("4711"), [5, 4]);
-  assert.deepEqual(idsOf(await phone.catalogue.favourites()), [3]);
+  assert.deepEqual(getIds(await phone.catalogue.favourites()), [3]);
 });
 
 test("a line that was taken back and an article that is no longer sold leave Recent", async (context) => {
-  const { phone, record } = await technicianAtWork(context);
-  const line = await record(1);
-  await record(2);
-  await record(3);
+  const { phone, recordArticle } = await openPhoneWithJob(context);
+  const line = await recordArticle(1);
+  await recordArticle(2);
+  await recordArticle(3);
   await phone.remove("materialLine", line.id);
-  await receive(phone.master, [{ ...ARTICLES[1], active: 0 }]);
+  await storeArticles(phone.master, [{ ...ARTICLES[1], active: 0 }]);
 
-  assert.deepEqual(idsOf(await phone.catalogue.recent()), [3]);
+  assert.deepEqual(getIds(await phone.catalogue.recent()), [3]);
 });

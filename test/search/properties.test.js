@@ -5,7 +5,7 @@ import { generateArticles } from "../../dev/demo/articles.js";
 import { parseQuery } from "../../src/database/catalogue/search/query.js";
 import { judge } from "../../src/database/catalogue/search/rank.js";
 import { spellingsOf } from "../../src/database/catalogue/text/spellings.js";
-import { openCatalogue, receive } from "../support/catalogue.js";
+import { openCatalogue, storeArticles } from "../support/catalogue.js";
 
 const SEED = 20270107;
 const AWKWARD = [
@@ -35,7 +35,7 @@ const awkwardText = fc.oneof(
 const articles = ["de", "en"].flatMap((language) => [...generateArticles({ count: 500, language })]);
 const { catalogue } = await openCatalogue({ articles });
 
-async function everyPage(firstPage) {
+async function readAllPages(firstPage) {
   const found = [];
   for (let page = firstPage; page; page = await page.more?.()) found.push(...page.articles);
   return found;
@@ -57,7 +57,7 @@ test("no input causes an error, and bold parts lie in order inside their text", 
 test("any text can be stored, and leaves its article findable", async () => {
   const own = await openCatalogue();
   const property = fc.asyncProperty(awkwardText, async (awkward) => {
-    await receive(own.master, [{ text: `Marker ${awkward}`, articleNo: `N${awkward}`, keywords: awkward }]);
+    await storeArticles(own.master, [{ text: `Marker ${awkward}`, articleNo: `N${awkward}`, keywords: awkward }]);
     assert.equal((await own.catalogue.search("marker")).articles.length, 1);
   });
   await fc.assert(property, { seed: SEED, numRuns: 200 });
@@ -72,7 +72,7 @@ test("the index loses no article that reading every one would find", async () =>
   const property = fc.asyncProperty(excerpt, async (typed) => {
     const query = parseQuery(typed);
     fc.pre(query.words.length > 0);
-    const foundIds = new Set((await everyPage(await catalogue.search(typed))).map((article) => article.id));
+    const foundIds = new Set((await readAllPages(await catalogue.search(typed))).map((article) => article.id));
     const lost = articles.filter(
       (article, index) => !foundIds.has(index + 1) && judge(query, article, spellings[index]),
     );

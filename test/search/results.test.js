@@ -6,7 +6,7 @@ async function searchIn(texts, typed) {
   const { catalogue } = await openCatalogue({ articles: texts.map((text) => ({ text })) });
   return catalogue.search(typed);
 }
-const many = (count, textOf) => Array.from({ length: count }, (_, index) => textOf(index));
+const generateTexts = (count, textOf) => Array.from({ length: count }, (_, index) => textOf(index));
 
 describe("repairs", () => {
   const TEXTS = [
@@ -72,7 +72,10 @@ describe("repairs", () => {
   });
 
   test("when no article has every word, all that lack one word are listed once, and the result says so", async () => {
-    const texts = many(240, (index) => `${["Cable red", "Cable drum", "Drum red", "Cable"][index % 4]} ${index}`);
+    const texts = generateTexts(
+      240,
+      (index) => `${["Cable red", "Cable drum", "Drum red", "Cable"][index % 4]} ${index}`,
+    );
     const firstPage = await searchIn(texts, "cable drum red");
     const found = [];
     for (let page = firstPage; page; page = await page.more?.()) found.push(...page.articles.map(({ text }) => text));
@@ -82,7 +85,11 @@ describe("repairs", () => {
   });
 
   test("after a word is left out, the closest text still comes before many shorter ones", async () => {
-    const texts = [...many(80, (index) => `Tube 10 m ${index + 200}`), "Stud", "Threaded rod M10, zinc plated"];
+    const texts = [
+      ...generateTexts(80, (index) => `Tube 10 m ${index + 200}`),
+      "Stud",
+      "Threaded rod M10, zinc plated",
+    ];
     const { articles } = await searchIn(texts, "stud m10");
     assert.equal(articles[0].text, "Threaded rod M10, zinc plated");
   });
@@ -116,13 +123,13 @@ describe("bold parts", () => {
 });
 
 test("a thousand short texts with the whole word do not hide the compounds that end in it", async () => {
-  const texts = [...many(1000, (size) => `Dose ${size}`), "Schukosteckdose 16A reinweiß glänzend"];
+  const texts = [...generateTexts(1000, (size) => `Dose ${size}`), "Schukosteckdose 16A reinweiß glänzend"];
   const { articles } = await searchIn(texts, "dose");
   assert.ok(articles.slice(0, 10).some((article) => article.text.startsWith("Schukosteckdose")));
 });
 
 test("hundreds of texts that only start and end like a half-typed word do not hide its hits", async () => {
-  const texts = [...many(600, (size) => `Montageträger ${size}`), "Montagereflektor für Hallenleuchten"];
+  const texts = [...generateTexts(600, (size) => `Montageträger ${size}`), "Montagereflektor für Hallenleuchten"];
   const { articles } = await searchIn(texts, "montager");
   assert.deepEqual(
     articles.map((article) => article.text),
@@ -131,7 +138,7 @@ test("hundreds of texts that only start and end like a half-typed word do not hi
 });
 
 test("further pages bring every hit exactly once", async () => {
-  const texts = many(300, (index) => `${["Kabel", "Erdkabel", "Kabelbinder", "Rohr"][index % 4]} ${index}`);
+  const texts = generateTexts(300, (index) => `${["Kabel", "Erdkabel", "Kabelbinder", "Rohr"][index % 4]} ${index}`);
   const found = [];
   for (let page = await searchIn(texts, "kabel"); page; page = await page.more?.()) {
     assert.ok(page.articles.length <= 120);

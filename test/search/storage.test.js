@@ -1,28 +1,31 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { saveArticles } from "../../src/database/catalogue/saveArticles.js";
-import { openCatalogue, receive, toRows } from "../support/catalogue.js";
+import { openCatalogue, storeArticles, toRows } from "../support/catalogue.js";
 
 const CABLE = { id: 1, articleNo: "0110320", text: "Sheathed cable", price: "85.00" };
 const BOX = { id: 2, articleNo: "2204117", text: "Flush box", price: "0.62" };
 
-async function statementsToSave(master, articles) {
+async function captureSaveStatements(master, articles) {
   const statements = [];
-  const noting = (call) => (sql, params) => {
+  const wrapWithLogging = (call) => (sql, params) => {
     statements.push(sql);
     return call(sql, params);
   };
   await master.db.transaction((tx) =>
-    saveArticles({ get: noting(tx.get), run: noting(tx.run), exec: noting(tx.exec) }, toRows(articles)),
+    saveArticles(
+      { get: wrapWithLogging(tx.get), run: wrapWithLogging(tx.run), exec: wrapWithLogging(tx.exec) },
+      toRows(articles),
+    ),
   );
   return statements;
 }
 
-const idsFound = async (catalogue, typed) => (await catalogue.search(typed)).articles.map((article) => article.id);
+const findIds = async (catalogue, typed) => (await catalogue.search(typed)).articles.map((article) => article.id);
 
 test("new prices are stored without touching the index", async () => {
   const { master, catalogue } = await openCatalogue({ articles: [CABLE, BOX] });
-  const statements = await statementsToSave(master, [{ ...CABLE, price: "91.00" }]);
+  const statements = await captureSaveStatements(master, [{ ...CABLE, price: "91.00" }]);
 
   assert.equal(statements.length, 2);
   assert.doesNotMatch(statements.join(), /article_(terms|numbers|words)/);
@@ -33,31 +36,36 @@ test("a changed article is found by its new text and number only, after at most 
   const { master, catalogue } = await openCatalogue({ articles: [CABLE, BOX] });
   const changed = { ...CABLE, articleNo: "7770001", text: "Underground wire on a drum of 500 metres" };
 
-  assert.ok((await statementsToSave(master, [changed])).length <= 7);
-  for (const typed of ["underground", "7770001", "77700"]) assert.deepEqual(await idsFound(catalogue, typed), [1]);
-  for (const typed of ["sheathed", "0110320", "01103"]) assert.deepEqual(await idsFound(catalogue, typed), []);
+  assert.ok((await captureSaveStatements(master, [changed])).length <= 7);
+  for (const typed of ["underground", "7770001", "77700"]) assert.deepEqual(await findIds(catalogue, typed), [1]);
+  for (const typed of ["sheathed", "0110320", "01103"]) assert.deepEqual(await findIds(catalogue, typed), []);
 });
 
 test("a deactivated article is no longer found, and comes back when it is sold again", async () => {
   const { master, catalogue } = await openCatalogue({ articles: [CABLE, BOX] });
-  await receive(master, [{ ...CABLE, active: 0 }]);
-  for (const typed of ["cable", "0110320", "01103"]) assert.deepEqual(await idsFound(catalogue, typed), []);
+  await storeArticles(master, [{ ...CABLE, active: 0 }]);
+  for (const typed of ["cable", "0110320", "01103"]) assert.deepEqual(await findIds(catalogue, typed), []);
 
-  await receive(master, [CABLE]);
-  assert.deepEqual(await idsFound(catalogue, "cable"), [1]);
+  await storeArticles(master, [CABLE]);
+  assert.deepEqual(await findIds(catalogue, "cable"), [1]);
 });
 
 test("groups lead to their articles, page by page, and empty ones are left out", async () => {
   const { master, catalogue } = await openCatalogue();
-  const group = (id, name, parentId = null) => ({ id, name, parentId, supplierId: 1 });
+  const createGroup = (id, name, parentId = null) => ({ id, name, parentId, supplierId: 1 });
   const boxes = Array.from({ length: 60 }, (_, size) => ({ text: `Box ${size}`, groupId: 2 }));
-  await receive(master, [...boxes, { text: "Old lamp", groupId: 4, active: 0 }], {
+  await storeArticles(master, [...boxes, { text: "Old lamp", groupId: 4, active: 0 }], {
     suppliers: [{ id: 1, name: "Example wholesale" }],
-    productGroups: [group(1, "Installation"), group(2, "Boxes", 1), group(3, "Clips", 1), group(4, "Lighting")],
+    productGroups: [
+      createGroup(1, "Installation"),
+      createGroup(2, "Boxes", 1),
+      createGroup(3, "Clips", 1),
+      createGroup(4, "Lighting"),
+    ],
   });
-  const namesUnder = async (id) => (await catalogue.groups(id)).map(({ name }) => name);
+  const listGroupNames = async (id) => (await catalogue.groups(id)).map(({ name }) => name);
 
-  assert.deepEqual([await namesUnder(null), await namesUnder(1)], [["Installation"], ["Boxes"]]);
+  assert.deepEqual([await listGroupNames(null), await listGroupNames(1)], [["Installation"], ["Boxes"]]);
   const first = await catalogue.inGroup(2);
   const second = await first.more();
   assert.deepEqual([first.articles.length, second.articles.length, second.more], [50, 10, null]);

@@ -18,9 +18,9 @@ export const toRows = (articles) =>
   });
 
 /** Stores articles in the pages and the order of a download. `records` are other master data, as lists by kind. */
-export async function receive(master, articles, records = { suppliers: [{ id: 1, name: "Example wholesale" }] }) {
-  const bandOf = (row) => lengthBand(row[ARTICLE_COLUMNS.indexOf("text")]);
-  const rows = toRows(articles).sort((left, right) => bandOf(left) - bandOf(right));
+export async function storeArticles(master, articles, records = { suppliers: [{ id: 1, name: "Example wholesale" }] }) {
+  const getBand = (row) => lengthBand(row[ARTICLE_COLUMNS.indexOf("text")]);
+  const rows = toRows(articles).sort((left, right) => getBand(left) - getBand(right));
   await master.savePage({ records, articles: [] }, POSITION);
   for (let start = 0; start < rows.length; start += PAGE_ROWS) {
     await master.savePage({ records: {}, articles: rows.slice(start, start + PAGE_ROWS) }, POSITION);
@@ -31,6 +31,6 @@ export async function receive(master, articles, records = { suppliers: [{ id: 1,
 /** The app's catalogue with no server behind it, in memory or in the file at `path`. */
 export async function openCatalogue({ articles, path, records = NO_RECORDS } = {}) {
   const master = await openMaster({ openDatabase: () => openSqlite(path) }, "master");
-  if (articles) await receive(master, articles);
+  if (articles) await storeArticles(master, articles);
   return { master, catalogue: createCatalogue({ master, records }) };
 }

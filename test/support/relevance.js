@@ -22,19 +22,19 @@ export async function readQueryFile(path) {
     if (line.trim() === "") return [];
     const [text, answers] = line.split("\t");
     if (!answers) throw new Error(`Line ${index + 1} of ${path} has no tab with article numbers after it.`);
-    return { text, rightNumbers: answers.split("|").map((number) => number.trim()) };
+    return { text, expectedNumbers: answers.split("|").map((number) => number.trim()) };
   });
 }
 
-/** Adds to each query the `found` articles and the `place` of the first right one, which is Infinity for none. */
-export async function placeAnswers(search, queries) {
+/** Adds to each query the `found` articles and the 1-based `rank` of the first expected one, or Infinity. */
+export async function rankAnswers(searchArticles, queries) {
   const answers = [];
   for (const query of queries) {
-    const found = await search(query.text);
-    const place = found.findIndex((article) => query.rightNumbers.includes(article.articleNo)) + 1 || Infinity;
-    answers.push({ ...query, found, place });
+    const found = await searchArticles(query.text);
+    const index = found.findIndex((article) => query.expectedNumbers.includes(article.articleNo));
+    answers.push({ ...query, found, rank: index === -1 ? Infinity : index + 1 });
   }
   return answers;
 }
 
-export const countWithin = (answers, places) => answers.filter((answer) => answer.place <= places).length;
+export const countWithin = (answers, maxRank) => answers.filter((answer) => answer.rank <= maxRank).length;

@@ -2,7 +2,7 @@ import { ARTICLE_COLUMNS, lengthBand } from "@voltdocket/domain/articles";
 import { toColumnName } from "@voltdocket/domain/columns";
 import { toArticle } from "./articleRows.js";
 import { BAND_SIZE } from "./schema.js";
-import { backwards } from "./text/fold.js";
+import { reverseWord } from "./text/fold.js";
 import { spellingsOf } from "./text/spellings.js";
 import { indexTerms, vocabularyOf } from "./text/terms.js";
 import { numberKey } from "./text/tokens.js";
@@ -53,7 +53,7 @@ async function addToIndex(tx, articles) {
   await writeIndexEntries(tx, entries, null);
   await tx.run(
     "INSERT OR IGNORE INTO article_words (word, backwards) SELECT value ->> 0, value ->> 1 FROM json_each(?)",
-    [JSON.stringify(entries.words.map((word) => [word, backwards(word)]))],
+    [JSON.stringify(entries.words.map((word) => [word, reverseWord(word)]))],
   );
 }
 

@@ -5,7 +5,7 @@ import { selectPage } from "../pages.js";
 export const IS_UNLOCKED = "status NOT IN ('exported', 'invoiced')";
 
 /** Selects what a list shows of a job, and any further `columns`. */
-const jobSummaries = (...columns) => `
+const buildJobSummarySql = (...columns) => `
   SELECT jobs.id, jobs.number, jobs.title, jobs.status, jobs.planned_date, jobs.site_id, jobs.assigned_user_id,
     users.display_name AS assigned_user_name, customers.number AS customer_number,
     coalesce(customers.name, jobs.typed_customer_name) AS customer_name, coalesce(sites.label, '') AS site_label,
@@ -34,7 +34,7 @@ const UNPRICED_COUNT =
   "(SELECT count(*) FROM material_lines WHERE job_id = jobs.id AND price IS NULL) AS unpriced_count";
 
 export const selectJobPage = (db, companyId, list) =>
-  selectPage(db, companyId, { table: "jobs", keys: ["planned_date", "number"], select: jobSummaries(), ...list });
+  selectPage(db, companyId, { table: "jobs", keys: ["planned_date", "number"], select: buildJobSummarySql(), ...list });
 
 // The fold_text expression must equal that of the jobs_by_text index.
 const matchJobWord = (pattern) => `
@@ -55,7 +55,7 @@ export function listJobs(db, companyId, { status, assignedUserId, search, after 
 
 export const listExportQueue = (db, companyId, { after }) =>
   selectJobPage(db, companyId, {
-    select: jobSummaries(EXPORT_OBSTACLES, UNPRICED_COUNT),
+    select: buildJobSummarySql(EXPORT_OBSTACLES, UNPRICED_COUNT),
     anyOf: ["status = 'completed'"],
     // The app preselects the jobs that it has loaded, so the first page must hold a full export.
     pageSize: MAX_EXPORT_JOBS,
@@ -64,7 +64,7 @@ export const listExportQueue = (db, companyId, { after }) =>
 
 export const findJobSummaries = (db, companyId, ids) =>
   db.all(
-    `${jobSummaries(EXPORT_OBSTACLES, UNPRICED_COUNT)} WHERE jobs.company_id = $1 AND jobs.id = ANY ($2)
+    `${buildJobSummarySql(EXPORT_OBSTACLES, UNPRICED_COUNT)} WHERE jobs.company_id = $1 AND jobs.id = ANY ($2)
      ORDER BY jobs.planned_date, jobs.number`,
     [companyId, ids],
   );

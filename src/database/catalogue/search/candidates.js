@@ -1,8 +1,8 @@
 import { readArticles } from "../articleRows.js";
 import { BAND_SIZE } from "../schema.js";
-import { backwards } from "../text/fold.js";
-import { endingsExpression, tierExpressions } from "./expression.js";
-import { closestFirst, judge } from "./rank.js";
+import { reverseWord } from "../text/fold.js";
+import { endingsExpression, buildTierExpressions } from "./expression.js";
+import { sortByRelevance, judge } from "./rank.js";
 
 export const PAGE_SIZE = 50;
 const SHARE_OF_FIRST_PAGE = 20;
@@ -28,7 +28,7 @@ function createEndingsSource(query) {
   return {
     selectIds: `${selectIds} WHERE EXISTS (
       SELECT 1 FROM article_words WHERE backwards > $ending AND backwards <= $ending || char(0xfffd))`,
-    params: { ...params, $ending: backwards(query.words[0].tokens[0].key) },
+    params: { ...params, $ending: reverseWord(query.words[0].tokens[0].key) },
   };
 }
 
@@ -41,14 +41,14 @@ export function sourcesOf(query, numberSource = null) {
   const shares = [numberSource, createEndingsSource(query)].filter(Boolean);
   return [
     ...shares.map((source) => ({ ...source, isShare: true })),
-    ...tierExpressions(query).map(createIndexSource),
+    ...buildTierExpressions(query).map(createIndexSource),
     ...(numberSource ? [numberSource] : []),
   ];
 }
 
 function toHit(query, article, { costOf }) {
   const hit = judge(query, article);
-  return costOf ? { article, placesByWord: [], ...hit, cost: Math.min(costOf(article), hit?.cost ?? Infinity) } : hit;
+  return costOf ? { article, spansByWord: [], ...hit, cost: Math.min(costOf(article), hit?.cost ?? Infinity) } : hit;
 }
 
 const fetchCandidates = (db, { selectIds, params }, seenIds, limit) =>
@@ -78,5 +78,5 @@ export async function nextHits(db, query, rest) {
     // A source that yields only false candidates must not use up the fetches of the later ones.
     else if (found.length === 0) sources = [...sources.slice(1), source];
   }
-  return { hits: closestFirst(query, hits), rest: sources.length > 0 ? { sources, seenIds } : null };
+  return { hits: sortByRelevance(query, hits), rest: sources.length > 0 ? { sources, seenIds } : null };
 }

@@ -12,7 +12,7 @@ export const allOf = (parts, settings) => ({ parts, ...settings });
 const isDigit = (character) => character >= "0" && character <= "9";
 
 /** Where one number directly follows another, which tells 12/2 from 122 and from 1-22. */
-export const seamsOf = (tokens) =>
+export const getNumberBoundaries = (tokens) =>
   joinKeys(tokens.filter((token, index) => token.kind === "number" && tokens[index + 1]?.kind === "number"));
 
 /**
@@ -25,7 +25,7 @@ export function run(tokens, { isBeingTyped = false, ...settings } = {}) {
   const isLetters = tokens.every((token) => token.kind === "word");
   return {
     key,
-    seams: seamsOf(tokens),
+    numberBoundaries: getNumberBoundaries(tokens),
     isTypeNumber,
     mayStartInside: isLetters ? key.length >= 3 : isTypeNumber,
     mayEndInside: isBeingTyped || (isDigit(key[key.length - 1]) ? isTypeNumber : key.length > 1),

@@ -63,7 +63,7 @@ function compileCondition(condition, tier) {
 }
 
 /** One FTS5 expression for each tier that differs from the one before. Each finds the hits of the earlier ones. */
-export function tierExpressions({ words, tiers = Object.values(TIER) }) {
+export function buildTierExpressions({ words, tiers = Object.values(TIER) }) {
   const everyWord = { parts: words.map((word) => word.condition) };
   return [...new Set(tiers.map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
 }

@@ -15,9 +15,9 @@ function positionInText(text, { tokens, offsets }, tokenIndex, position) {
 }
 
 /** The matched parts of a text as `[start, end]` pairs, in order and apart from each other. */
-export function matchedRanges(text, places) {
-  const ranges = places
-    .filter((place) => place.spelling.isShown)
+export function matchedRanges(text, spans) {
+  const ranges = spans
+    .filter((span) => span.spelling.isShown)
     .map(({ spelling, from, to, first, last }) => [
       positionInText(text, spelling, first, from),
       positionInText(text, spelling, last, to),

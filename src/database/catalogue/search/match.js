@@ -1,4 +1,4 @@
-import { seamsOf } from "./conditions.js";
+import { getNumberBoundaries } from "./conditions.js";
 import { startsAside } from "./wordings.js";
 
 // What makes a hit less close. For scale: ten more characters of text cost 0.2.
@@ -10,7 +10,7 @@ const COST = {
   middle: 2,
   partOfChunk: 0.15,
   acrossSpace: 1.2,
-  otherSeams: 0.5,
+  otherNumberBoundaries: 0.5,
   aside: 0.6,
   notShown: 0.8,
   taken: 2,
@@ -31,73 +31,74 @@ function isInAside({ run, offsets }, tokenIndex) {
 }
 
 /** What it costs that the characters begin or end inside a token, or null where they may not. */
-function edgeCost(wanted, covered, startsToken, endsToken) {
-  if ((!startsToken && !wanted.mayStartInside) || (!endsToken && !wanted.mayEndInside)) return null;
+function getEdgeCost(pattern, covered, startsToken, endsToken) {
+  if ((!startsToken && !pattern.mayStartInside) || (!endsToken && !pattern.mayEndInside)) return null;
   if (startsToken && endsToken) return 0;
   const crossesSpace = covered.some((token, index) => index > 0 && !token.isJoined);
-  const isLong = wanted.key.length > 3;
+  const isLong = pattern.key.length > 3;
   if (!startsToken && !endsToken) return isLong && !crossesSpace ? COST.middle : null;
   const spaceCost = crossesSpace ? COST.acrossSpace : 0;
   if (endsToken) return spaceCost + (isLong && covered[0].kind === "word" ? COST.endOfCompound : COST.endOfOther);
   return spaceCost + (covered[covered.length - 1].kind === "number" ? COST.startOfNumber : COST.startOfWord);
 }
 
-function judgePlace(wanted, spelling, from) {
+function scoreSpan(pattern, spelling, from) {
   const { tokens, offsets, isShown } = spelling;
-  const to = from + wanted.key.length;
+  const to = from + pattern.key.length;
   const [first, last] = [tokenIndexAt(offsets, from), tokenIndexAt(offsets, to - 1)];
   const covered = tokens.slice(first, last + 1);
-  let cost = edgeCost(wanted, covered, offsets[first] === from, offsets[last + 1] === to);
+  let cost = getEdgeCost(pattern, covered, offsets[first] === from, offsets[last + 1] === to);
   if (cost === null) return null;
 
-  if (seamsOf(covered) !== wanted.seams) {
-    if (!wanted.isTypeNumber) return null;
-    cost += COST.otherSeams;
+  if (getNumberBoundaries(covered) !== pattern.numberBoundaries) {
+    if (!pattern.isTypeNumber) return null;
+    cost += COST.otherNumberBoundaries;
   }
   if (tokens[first].isJoined || tokens[last + 1]?.kind === "times") cost += COST.partOfChunk;
   if (!isShown) cost += COST.notShown;
   else if (tokens[first].kind === "word" && isInAside(spelling, first)) cost += COST.aside;
-  return { cost, places: [{ spelling, from, to, first, last }] };
+  return { cost, spans: [{ spelling, from, to, first, last }] };
 }
 
-const cheaper = (best, other) => (other && (!best || other.cost < best.cost) ? other : best);
+const pickLowerCost = (best, other) => (other && (!best || other.cost < best.cost) ? other : best);
 
-const overlaps = (place, other) =>
-  place.spelling.tokens === other.spelling.tokens && place.from < other.to && other.from < place.to;
+const doSpansOverlap = (span, other) =>
+  span.spelling.tokens === other.spelling.tokens && span.from < other.to && other.from < span.to;
 
-function matchRun(wanted, spellings, taken) {
+function matchRun(pattern, spellings, taken) {
   let best = null;
   for (const spelling of spellings) {
-    if (!spelling.isShown && wanted.key.length < SHORTEST_UNSHOWN) break;
-    for (let at = spelling.run.indexOf(wanted.key); at >= 0; at = spelling.run.indexOf(wanted.key, at + 1)) {
-      const found = judgePlace(wanted, spelling, at);
-      if (found && taken.some((other) => overlaps(found.places[0], other))) found.cost += COST.taken;
-      best = cheaper(best, found);
+    if (!spelling.isShown && pattern.key.length < SHORTEST_UNSHOWN) break;
+    for (let at = spelling.run.indexOf(pattern.key); at >= 0; at = spelling.run.indexOf(pattern.key, at + 1)) {
+      const found = scoreSpan(pattern, spelling, at);
+      if (found && taken.some((other) => doSpansOverlap(found.spans[0], other))) found.cost += COST.taken;
+      best = pickLowerCost(best, found);
     }
   }
   return best;
 }
 
 function matchAll(parts, spellings, taken) {
-  const whole = { cost: 0, places: [] };
+  const whole = { cost: 0, spans: [] };
   for (const part of parts) {
-    const found = match(part, spellings, [...taken, ...whole.places]);
+    const found = matchCondition(part, spellings, [...taken, ...whole.spans]);
     if (!found) return null;
     whole.cost += found.cost;
-    whole.places.push(...found.places);
+    whole.spans.push(...found.spans);
   }
   return whole;
 }
 
 /**
- * The closest way in which an article's spellings meet a condition, as `{ cost, places }`, or null.
- * It avoids the places that earlier words have `taken`: in "akku 12v 12", the second 12 asks for another one.
+ * The closest way in which an article's spellings meet a condition, as `{ cost, spans }`, or null.
+ * It avoids the spans that earlier words have `taken`: in "akku 12v 12", the second 12 asks for another one.
  */
-export function match(condition, spellings, taken = []) {
+export function matchCondition(condition, spellings, taken = []) {
   const { parts, options, cost = 0 } = condition;
   let found = null;
   if (parts) found = matchAll(parts, spellings, taken);
-  else if (options) for (const option of options) found = cheaper(found, match(option, spellings, taken));
+  else if (options)
+    for (const option of options) found = pickLowerCost(found, matchCondition(option, spellings, taken));
   else found = matchRun(condition, spellings, taken);
   if (found) found.cost += cost;
   return found;

@@ -89,7 +89,7 @@ function partsOf(tokens) {
 }
 
 /** Trunking 40x60 is also sold as 60x40 and 40/60. Small numbers are a cable's cores and section, which never swap. */
-function otherDimensions(tokens) {
+function listDimensionVariants(tokens) {
   const [width, times, height, ...rest] = tokens;
   const isDimensions = times?.kind === "times" && rest.length === 0 && Math.max(width.key, height?.key) >= 30;
   if (!isDimensions) return [];
@@ -105,7 +105,7 @@ export function readingsOf(tokens, isBeingTyped) {
   const isAmount = hasUnit && parts.length === 1;
   const readings = [run(tokens, { isBeingTyped, ...(isAmount && { mayStartInside: false }) })];
 
-  readings.push(...otherForms(key, isBeingTyped), ...otherDimensions(tokens));
+  readings.push(...otherForms(key, isBeingTyped), ...listDimensionVariants(tokens));
   // In "n3euedp" for N3EU-EDP, the "ue" is no umlaut.
   if (tokens.length > 1 && tokens.some((token) => token.literal !== token.key)) {
     readings.push(

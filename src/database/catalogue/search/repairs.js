@@ -30,7 +30,7 @@ function findKnownTails(db, key) {
 }
 
 /** Deckenhalter for "Halter für Decke" */
-async function asTwoWords(db, { tokens }) {
+async function splitCompound(db, { tokens }) {
   const key = joinKeys(tokens);
   return (await findKnownTails(db, key)).slice(0, 4).map((tail) => {
     const parts = [key.slice(0, -tail.length), tail];
@@ -39,7 +39,7 @@ async function asTwoWords(db, { tokens }) {
 }
 
 /** Wagoklemme for any Klemme: the last part of a compound names the kind of thing. */
-async function asLastPart(db, { tokens }) {
+async function findCompoundSuffix(db, { tokens }) {
   const key = joinKeys(tokens);
   const tails = await knownWords(db, await findKnownTails(db, key));
   return tails
@@ -57,7 +57,7 @@ async function asCutShort(db, { tokens }) {
 }
 
 /** Adapter for "ADPTR": the first letter, and at least half of the other consonants in their order. */
-async function asContraction(db, { tokens }) {
+async function findContractions(db, { tokens }) {
   const key = joinKeys(tokens);
   const consonants = key.slice(1).replace(/[aeiou]/g, "");
   if (consonants.length > MAX_CONTRACTED_CONSONANTS) return [];
@@ -105,7 +105,7 @@ function withoutUnits(query) {
 }
 
 /** "0110320 cable": the articles whose number starts with one word, filtered by the other words. */
-function withNumberAsSource(query) {
+function buildNumberQueries(query) {
   const number = query.words.find(({ typed }) => /^\d{5,}$/.test(typed));
   const words = query.words.filter((word) => word !== number);
   if (!number || words.length === 0) return [];
@@ -124,7 +124,7 @@ function omitWords(query, omitted) {
  * of equally likely queries. A changed word keeps its first condition in `asTyped`. No repair changes or omits a digit.
  */
 export async function* generateRepairs(db, query) {
-  yield withNumberAsSource(query);
+  yield buildNumberQueries(query);
   const { unknown, suspects } = await findSuspects(db, query);
   if (unknown.length === 0) yield withoutUnits(query);
   yield await reread(db, query, suspects, [asTypo]);
@@ -133,8 +133,8 @@ export async function* generateRepairs(db, query) {
   // These expressions are costly to scan and rarely have many hits, so the tier that includes the others is read first.
   let loosened = { ...query, tiers: [TIER.otherReadings] };
   for (const [words, ways] of [
-    [letterWords, [asTwoWords, asCutShort, asContraction]],
-    [suspects, [asLastPart]],
+    [letterWords, [splitCompound, asCutShort, findContractions]],
+    [suspects, [findCompoundSuffix]],
   ]) {
     const queries = await reread(db, loosened, words, ways);
     yield queries;

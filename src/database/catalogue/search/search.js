@@ -2,7 +2,7 @@ import { spellingsOf } from "../text/spellings.js";
 import { tokenize } from "../text/tokens.js";
 import { nextHits, sourcesOf } from "./candidates.js";
 import { matchedRanges } from "./highlight.js";
-import { match } from "./match.js";
+import { matchCondition } from "./match.js";
 import { findByNumber, numberStartSource } from "./numbers.js";
 import { parseQuery } from "./query.js";
 import { judge } from "./rank.js";
@@ -12,24 +12,24 @@ export const MAX_QUERY_LENGTH = 120;
 
 const NO_REPAIR = { corrections: [], leftOut: [], isPartial: false };
 
-const toResult = ({ article, placesByWord }) => ({
+const toResult = ({ article, spansByWord }) => ({
   ...article,
-  matches: matchedRanges(article.text, placesByWord.flat()),
+  matches: matchedRanges(article.text, spansByWord.flat()),
 });
 
-/** The words that were searched in place of the typed ones, spelt as the best hit spells them. */
-function correctionsIn(query, { article, placesByWord }) {
+/** The words that were searched in span of the typed ones, spelt as the best hit spells them. */
+function correctionsIn(query, { article, spansByWord }) {
   return query.words.flatMap(({ typed, asTyped }, index) => {
-    if (!asTyped || match(asTyped, spellingsOf(article))) return [];
-    const places = placesByWord[index];
-    const shown = matchedRanges(article.text, places).map((range) => article.text.slice(...range));
-    const found = shown.length > 0 ? shown : places.map(({ spelling, from, to }) => spelling.run.slice(from, to));
+    if (!asTyped || matchCondition(asTyped, spellingsOf(article))) return [];
+    const spans = spansByWord[index];
+    const shown = matchedRanges(article.text, spans).map((range) => article.text.slice(...range));
+    const found = shown.length > 0 ? shown : spans.map(({ spelling, from, to }) => spelling.run.slice(from, to));
     return { typed, searched: found.join(" ") };
   });
 }
 
 async function firstHits(db, query, { ownArticles, exact = [], numberSource }) {
-  const exactHits = exact.map((article) => ({ article: { ...article, isExact: true }, placesByWord: [] }));
+  const exactHits = exact.map((article) => ({ article: { ...article, isExact: true }, spansByWord: [] }));
   const ownHits = ownArticles
     .filter(({ article }) => !exact.some(({ id }) => id === article.id))
     .map(({ article, spellings }) => judge(query, article, spellings))

@@ -1,4 +1,4 @@
-import { backwards } from "../text/fold.js";
+import { reverseWord } from "../text/fold.js";
 
 const hasWordFrom = (column, start) =>
   `EXISTS (SELECT 1 FROM article_words WHERE ${column} BETWEEN ${start} AND ${start} || char(0xfffd))`;
@@ -16,4 +16,4 @@ export const knownWords = (db, keys) => keep(db, keys, "value IN (SELECT word FR
 export const knownStarts = (db, keys) => keep(db, keys, hasWordFrom("word", "value"));
 
 export const knownEndings = async (db, keys) =>
-  (await keep(db, keys.map(backwards), hasWordFrom("backwards", "value"))).map(backwards);
+  (await keep(db, keys.map(reverseWord), hasWordFrom("backwards", "value"))).map(reverseWord);

@@ -33,4 +33,4 @@ export const foldSharpS = (letters) => letters.replace(/[ß\u0301]/g, (found) =>
 /** Makes "ue" the same as "ü", which has already become "u". */
 export const foldUmlauts = (letters) => letters.replace(/([aou])e/g, "$1");
 
-export const backwards = (word) => word.split("").reverse().join("");
+export const reverseWord = (word) => word.split("").reverse().join("");
