@@ -7,7 +7,7 @@ import { collectViolations, getInitScripts, visitPath, waitUntilIdle } from "./s
 import { test as base, expect } from "./support/test.js";
 import { createWording } from "../../src/locales/wording.js";
 
-const TITLE_FONT_SIZE = 26;
+const BODY_FONT_SIZE = 18;
 
 const CONFIGURATIONS = [{ viewport: PHONE, language: "en", textScale: 1, colorScheme: "dark" }];
 for (const viewport of [SMALL_PHONE, PHONE, TABLET]) {
@@ -104,7 +104,7 @@ for (const { textScale, ...deviceOptions } of CONFIGURATIONS) {
 
 test("the 200% configuration doubles the font size", async ({ company, openPhone }) => {
   const phone = await openPhone(company.technician, { initScripts: getInitScripts(2) });
-  await expect(phone.page.getByRole("heading", { level: 1 })).toHaveCSS("font-size", `${2 * TITLE_FONT_SIZE}px`);
+  await expect(phone.text("New job")).toHaveCSS("font-size", `${2 * BODY_FONT_SIZE}px`);
 });
 
 test("a deliberately broken screen violates every rule", async ({ openPhone }) => {

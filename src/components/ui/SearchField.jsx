@@ -5,9 +5,11 @@ import Button from "./Button";
 import Icon from "./Icon";
 import Input from "./Input";
 
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 360;
+
 export default function SearchField({ ref, label, value, onChangeText, ...props }) {
   const { t } = useWording();
-  const { isCramped } = useLayout();
+  const { room } = useLayout();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
 
@@ -22,7 +24,7 @@ export default function SearchField({ ref, label, value, onChangeText, ...props 
       isPill
       role="searchbox"
       label={label}
-      placeholder={isCramped ? t("common.search") : label}
+      placeholder={room < MIN_WIDTH_FOR_LONG_PLACEHOLDER ? t("common.search") : label}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MaxWidthContext } from "@/contexts/LayoutContext";
 import { useCoverScreen } from "@/contexts/OverlayContext";
 import { useWording } from "@/contexts/WordingContext";
 import Heading from "./Heading";
@@ -47,7 +48,7 @@ export default function Sheet({ title, onClose, footer, children }) {
             keyboardShouldPersistTaps="handled"
           >
             <Heading>{title}</Heading>
-            {children}
+            <MaxWidthContext value={MAX_WIDTH}>{children}</MaxWidthContext>
           </ScrollView>
           {footer && <View className="gap-2 px-4 pt-1">{footer}</View>}
         </View>
