@@ -9,6 +9,8 @@ export async function openMaster(device, name) {
   const db = await openDatabase(device, name, MASTER_MIGRATIONS);
   // A power cut may then lose the last pages, with their position. They are simply downloaded again.
   await db.exec("PRAGMA synchronous = NORMAL");
+  // Consecutive download pages update the same index pages. A 16 MB cache and a 32 MB WAL write each of them less often.
+  await db.exec("PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 8000");
   const changes = createStore({});
 
   return {
