@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { search } from "@/database/catalogue/search/search";
-import { receive } from "../support/catalogue.js";
+import { storeArticles } from "../support/catalogue.js";
 import { renderApp, tap, type } from "./support/renderApp";
 
 jest.mock("@/database/catalogue/search/search", () => {
@@ -12,7 +12,7 @@ const SEARCH_FIELD = "Search by name or number";
 
 function renderPicker(articles) {
   async function seed({ master, addJob }) {
-    await receive(master, articles);
+    await storeArticles(master, articles);
     return addJob();
   }
   return renderApp({ seed, path: (job) => `/jobs/${job.id}/material/add` });
