@@ -20,11 +20,14 @@ export const jobSchema = recordSchema({
 
 export const isLocked = (job) => job.status === "exported" || job.status === "invoiced";
 
+/** The status of an unlocked job that has no valid signature. */
+export const getUnsignedStatus = (hasRecords) => (hasRecords ? "in_progress" : "open");
+
 /** Status follows the job's records, given as lists by entity. */
 export function deriveStatus(job, records) {
   if (isLocked(job)) return job.status;
   if (standingReport(job, records)) return "completed";
-  return Object.values(records).some((list) => list.length > 0) ? "in_progress" : "open";
+  return getUnsignedStatus(Object.values(records).some((list) => list.length > 0));
 }
 
 /** The status with `completedAt`, the time of the signature that stands. */

@@ -1,4 +1,4 @@
-import { deriveProgress } from "@voltdocket/domain/jobs";
+import { deriveProgress, getUnsignedStatus } from "@voltdocket/domain/jobs";
 import { loadJobs } from "./recordTables.js";
 
 /** Returns `{ id, status, completedAt }` for those of `jobIds` whose records now give another status. */
@@ -13,7 +13,7 @@ export async function findJobsWithNewStatus(tx, companyId, jobIds) {
   const unsignedUpdates = jobs
     .filter((job) => !job.hasReport)
     .flatMap((job) => {
-      const status = job.hasRecords ? "in_progress" : "open";
+      const status = getUnsignedStatus(job.hasRecords);
       return status === job.status ? [] : { id: job.id, status, completedAt: null };
     });
   const signedIds = jobs.filter((job) => job.hasReport).map((job) => job.id);
