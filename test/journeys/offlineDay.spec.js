@@ -1,4 +1,4 @@
-import { addArticle, CABLE, FLUSH_BOX } from "./support/articles.js";
+import { recordArticle, CABLE, FLUSH_BOX } from "./support/articles.js";
 import { signReport } from "./support/signing.js";
 import { expect, test } from "./support/test.js";
 
@@ -29,7 +29,7 @@ test("after a full offline day with a restart, the server holds exactly what was
 
   await tapTimerAt("07:36", "Start travel", "Travel started.");
   await tapTimerAt("08:00", "Start work", "Work started.");
-  await addArticle(phone, CABLE);
+  await recordArticle(phone, CABLE);
   await phone.tapAll("Measurements", "Add measurement");
   await phone.type("Length", "4,5");
   await phone.tap("Save measurement");
@@ -41,7 +41,7 @@ test("after a full offline day with a restart, the server holds exactly what was
   await phone.see("On a break since 12:00");
   await phone.tap(job.title);
   await tapTimerAt("12:30", "Stop break", "Break saved");
-  await addArticle(phone, FLUSH_BOX);
+  await recordArticle(phone, FLUSH_BOX);
   await phone.tapAll("Test readings", "Add reading", "RCD trip time");
   await phone.type("Circuit", "F2 Sockets");
   await phone.type("Value", "28");

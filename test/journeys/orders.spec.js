@@ -1,11 +1,11 @@
-import { addArticle, CABLE } from "./support/articles.js";
+import { recordArticle, CABLE } from "./support/articles.js";
 import { expect, test } from "./support/jobTest.js";
 
 const listSentOrders = async (office) => (await office.api.get("/office/orders", { status: "sent" })).items;
 
 async function startCableOrder(phone) {
   await phone.tapAll("Orders", "New order");
-  await addArticle(phone, CABLE);
+  await recordArticle(phone, CABLE);
 }
 
 test("an order sent offline reaches the office once after a restart", async ({ phone, office, job }) => {
@@ -30,7 +30,7 @@ test("an order sent offline reaches the office once after a restart", async ({ p
 });
 
 test("an order can be filled from the material that the job used", async ({ phone }) => {
-  await addArticle(phone, CABLE);
+  await recordArticle(phone, CABLE);
   await phone.tapAll("Orders", "New order", "Add what this job used");
 
   await expect(phone.field(CABLE.name)).toHaveValue("12");
@@ -38,7 +38,7 @@ test("an order can be filled from the material that the job used", async ({ phon
 
 test("adding an article twice sums its quantity", async ({ phone }) => {
   await startCableOrder(phone);
-  await addArticle(phone, CABLE);
+  await recordArticle(phone, CABLE);
 
   await expect(phone.field(CABLE.name)).toHaveValue("24");
 });

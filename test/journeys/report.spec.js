@@ -1,6 +1,6 @@
 import { downloadFile } from "../../src/services/upload.js";
 import { readPdfPages, readPdfText } from "../support/pdf.js";
-import { addArticle, CABLE, FLUSH_BOX } from "./support/articles.js";
+import { recordArticle, CABLE, FLUSH_BOX } from "./support/articles.js";
 import { expect, test } from "./support/jobTest.js";
 import { signAsTechnician, signReport } from "./support/signing.js";
 
@@ -8,7 +8,7 @@ const toInstant = (time) => `2027-01-07T${time}:00+01:00`;
 const readSharedPdf = async (phone) => readPdfText((await phone.share("Share PDF")).bytes);
 
 async function signWithCable(phone) {
-  await addArticle(phone, CABLE);
+  await recordArticle(phone, CABLE);
   await phone.tap("Finish and sign");
   await signReport(phone);
   await phone.tap("Done");
@@ -34,7 +34,7 @@ test("acceptance 7: two jobs created on one day each list only their own records
     await phone.tapAll("Jobs", "New job");
     await phone.type("Title", title);
     await phone.tapAll("Harbour Bakery", "Create job");
-    await addArticle(phone, article);
+    await recordArticle(phone, article);
     await phone.setClock(toInstant(start));
     await phone.tap("Start work");
     await phone.see("Work started.");

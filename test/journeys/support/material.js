@@ -18,10 +18,10 @@ export async function openPicker({ company, office, openPhone }, catalogue) {
   return { phone, job };
 }
 
-/** Searches for an article by its `text`, opens it and taps the sheet's `keys`. */
-export async function addArticle(phone, text, keys) {
-  await phone.type(SEARCH_FIELD, text);
-  await phone.tapAll(text, ...keys);
+/** Searches for `query`, opens the result `row` and taps the sheet's `keys`. */
+export async function addArticle(phone, query, keys, row = query) {
+  await phone.type(SEARCH_FIELD, query);
+  await phone.tapAll(row, ...keys);
   await phone.page.getByRole("dialog").waitFor({ state: "detached" });
 }
 
