@@ -47,7 +47,10 @@ export function useDraftForm({ schema, defaultValues, draftKey, prepare = (value
     return subscribe({ formState: { values: true }, callback: keep });
   }, [draftKey, drafts, reset, subscribe]);
 
-  const forgetDraft = async () => draftKey && drafts?.remove(draftKey);
+  // Not awaited: statements run in order, and a form that is ready for the next record must accept its save.
+  function forgetDraft() {
+    if (draftKey) drafts?.remove(draftKey).catch(log.warn);
+  }
 
   return {
     ...fields,
@@ -58,7 +61,7 @@ export function useDraftForm({ schema, defaultValues, draftKey, prepare = (value
       start.current = values;
       reset(values);
       setDraftState("none");
-      return forgetDraft();
+      forgetDraft();
     },
   };
 }

@@ -9,7 +9,7 @@ test("tap budget: a new job for a known customer takes five taps", async ({ comp
 
   const tapCount = await phone.countTaps(async () => {
     await phone.tapAll("Jobs", "New job", phone.field("Title"));
-    await phone.page.keyboard.type("Saw circuit");
+    await phone.pressKeys("Saw circuit");
     await phone.tapAll("Müller Joinery", "Create job");
   });
 

@@ -1,4 +1,4 @@
-import { addArticle, BOX, CABLE, openPicker, pressKeys, SEARCH_FIELD, SOCKET } from "./support/material.js";
+import { addArticle, BOX, CABLE, openPicker, SEARCH_FIELD, SOCKET } from "./support/material.js";
 import { expect, test } from "./support/test.js";
 
 const TWELVE_METRES = ["1", "2", "Add 12 m"];
@@ -47,13 +47,13 @@ test.describe("tap budgets", () => {
 
     const firstTapCount = await phone.countTaps(async () => {
       await phone.tapAll("Add material", phone.field(SEARCH_FIELD));
-      await pressKeys(phone, "nym3x1.5");
+      await phone.pressKeys("nym3x1.5");
       await phone.tapAll(CABLE, "Add 1 m");
       await expect(phone.control(CABLE)).toContainText("1 m on this job");
     });
     const furtherTapCount = await phone.countTaps(async () => {
       await phone.tap("Clear");
-      await pressKeys(phone, "deep flush");
+      await phone.pressKeys("deep flush");
       await phone.tapAll(BOX, "Add 1 piece");
       await expect(phone.control(BOX)).toContainText("1 piece on this job");
     });

@@ -1,5 +1,5 @@
 import { generateArticles } from "../../dev/demo/articles.js";
-import { BOX, CABLE, getPickerRows, openPicker, pressKeys, SEARCH_FIELD } from "./support/material.js";
+import { BOX, CABLE, getPickerRows, openPicker, SEARCH_FIELD } from "./support/material.js";
 import { expect, test } from "./support/test.js";
 
 const findEan = (text) => [...generateArticles({ count: 300 })].find((article) => article.text === text).ean;
@@ -20,11 +20,11 @@ test("a hand scanner opens one article after another with no tap on the field be
   const { phone } = await openPicker({ company, office, openPhone });
   await phone.tap(phone.field(SEARCH_FIELD));
 
-  await pressKeys(phone, `${findEan(CABLE)}\n`);
+  await phone.pressKeys(`${findEan(CABLE)}\n`);
   await expect(phone.page.getByRole("dialog", { name: CABLE })).toBeVisible();
   await phone.tap("Add 1 m");
   await expect(phone.field(SEARCH_FIELD)).toBeFocused();
-  await pressKeys(phone, `${findEan(BOX)}\n`);
+  await phone.pressKeys(`${findEan(BOX)}\n`);
 
   await expect(phone.page.getByRole("dialog", { name: BOX })).toBeVisible();
 });

@@ -55,7 +55,7 @@ test("tap budget: the next reading on the same circuit takes three taps", async 
 
   const tapCount = await phone.countTaps(async () => {
     await phone.tapAll("RCD trip time", phone.field("Value"));
-    await phone.page.keyboard.type("28");
+    await phone.pressKeys("28");
     await phone.tap("Save reading");
   });
 

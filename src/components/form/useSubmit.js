@@ -33,7 +33,7 @@ export function useSubmit(form) {
 
   async function saveValid(save, values) {
     try {
-      if ((await save(values)) !== false) await form.forgetDraft();
+      if ((await save(values)) !== false) form.forgetDraft();
     } catch (problem) {
       if (!frame.boxes.has(problem?.field)) throw problem;
       form.setError(problem.field, { type: problem.code, problem });

@@ -19,7 +19,7 @@ export default function RecordForm({ form, title, labels, valuesAfter, children 
   async function remove() {
     if (!(await form.remove({ message: labels.deleted }))) return;
     goBack();
-    await form.forgetDraft();
+    form.forgetDraft();
   }
 
   return (

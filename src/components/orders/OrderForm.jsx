@@ -56,7 +56,7 @@ export default function OrderForm({ order, job, used }) {
   async function remove() {
     if (!(await form.remove({ message: t("orders.draft.deleted") }))) return;
     goBack();
-    await form.forgetDraft();
+    form.forgetDraft();
   }
 
   if (isPicking) {

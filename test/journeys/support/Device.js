@@ -79,6 +79,12 @@ export class Device {
     return this.field(label).fill(text);
   }
 
+  /** Presses keys in the focused field, after the timer with which react-native-web selects its text on focus. */
+  async pressKeys(text) {
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    await this.page.keyboard.type(text);
+  }
+
   /** Chooses from a long list, which takes two taps on a phone. */
   async select(label, option) {
     await this.field(label).selectOption({ label: option });

@@ -24,9 +24,3 @@ export async function addArticle(phone, query, keys, row = query) {
   await phone.tapAll(row, ...keys);
   await phone.page.getByRole("dialog").waitFor({ state: "detached" });
 }
-
-/** Presses keys in the focused field, after the timer with which react-native-web selects its text on focus. */
-export async function pressKeys(phone, text) {
-  await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
-  await phone.page.keyboard.type(text);
-}
