@@ -133,6 +133,7 @@ const foreignLines = [{ materialId: foreign.ids.article, text: "Cable", quantity
 const FOREIGN_REFERENCES = [
   ["job", { siteId: foreign.ids.site }, "siteUnknown"],
   ["job", { customerId: foreign.ids.customer }, "siteUnknown"],
+  ["timeEntry", { activityTypeId: foreign.ids.activityType }, "activityUnknown"],
   ["materialLine", { materialId: foreign.ids.article }, "articleUnknown"],
   ["materialOrder", { siteId: foreign.ids.site }, "siteUnknown"],
   ["materialOrder", { lines: foreignLines }, "articleUnknown"],

@@ -41,6 +41,10 @@ export default {
     en: "The office does not have this article. Choose another, or type it in.",
     de: "Das Büro kennt diesen Artikel nicht. Bitte einen anderen wählen oder eintippen.",
   },
+  activityUnknown: {
+    en: "The office does not have this activity. Choose another.",
+    de: "Das Büro kennt diese Tätigkeit nicht. Bitte eine andere wählen.",
+  },
   keptAsLateEntry: {
     status: 409,
     en: "The job had already been exported. The office has your entry and will take care of it.",

@@ -17,18 +17,20 @@ export async function loadReferences(db, companyId, records) {
     "SELECT id FROM customers WHERE company_id = $1 AND id = ANY ($2)",
     idsIn("customerId"),
   );
-  // An article that nobody has is accepted: a line carries its own copy, and a restore may have lost the original.
-  const foreignArticles = await select(
-    "SELECT id FROM articles WHERE company_id <> $1 AND id = ANY ($2)",
-    records.flatMap(articleIdsOf),
-  );
-  const foreignArticleIds = new Set(foreignArticles.map((article) => article.id));
+  async function findForeignIds(table, ids) {
+    const rows = await select(`SELECT id FROM ${table} WHERE company_id <> $1 AND id = ANY ($2)`, ids);
+    return new Set(rows.map((row) => row.id));
+  }
+  // Ids that no company has are accepted: the record carries a copy of the text, and a restore may have lost the row.
+  const foreignArticleIds = await findForeignIds("articles", records.flatMap(articleIdsOf));
+  const foreignActivityTypeIds = await findForeignIds("activity_types", idsIn("activityTypeId"));
 
   return function checkReferences(fields) {
     const site = sites.find(({ id }) => id === fields.siteId);
     const hasCustomer = customers.some(({ id }) => id === fields.customerId);
     if ((fields.siteId && !site) || (fields.customerId && !hasCustomer)) throw new Problem("siteUnknown", {}, "siteId");
     if (articleIdsOf(fields).some((id) => foreignArticleIds.has(id))) throw new Problem("articleUnknown");
+    if (foreignActivityTypeIds.has(fields.activityTypeId)) throw new Problem("activityUnknown", {}, "activityTypeId");
     return site && fields.customerId ? { ...fields, customerId: site.customerId } : fields;
   };
 }
