@@ -3,12 +3,17 @@ import { sumDecimals, toHundredths } from "./numbers.js";
 import { isAfterSignature } from "./reports.js";
 import { netMinutes } from "./times.js";
 
-/** A net price is what the contractor pays: it is only ever a cost, and leaves the line without a selling price. */
+/** A net `price` is a cost, never a selling price. A line with a selling price may have a separate `costPrice`. */
 export function amountsOf(line) {
-  const total = lineTotal(line);
-  return line.priceKind === "net"
-    ? { sellingPrice: null, sellingTotal: null, costPrice: line.price, costTotal: total }
-    : { sellingPrice: line.price, sellingTotal: total, costPrice: null, costTotal: null };
+  const isNet = line.priceKind === "net";
+  const sellingPrice = isNet ? null : line.price;
+  const costPrice = isNet ? line.price : (line.costPrice ?? null);
+  return {
+    sellingPrice,
+    sellingTotal: lineTotal({ ...line, price: sellingPrice }),
+    costPrice,
+    costTotal: lineTotal({ ...line, price: costPrice }),
+  };
 }
 
 /** Quantities are summed before they are priced, so each row is rounded once. */

@@ -57,7 +57,8 @@ export function lineTotal({ quantity, price, priceBasis }) {
 export function sumLines(lines) {
   const groups = new Map();
   for (const line of lines) {
-    const key = JSON.stringify([line.materialId ?? line.text, line.unit, line.price, line.priceBasis, line.priceKind]);
+    const pricing = [line.price, line.priceBasis, line.priceKind, line.costPrice];
+    const key = JSON.stringify([line.materialId ?? line.text, line.unit, pricing]);
     groups.set(key, [...(groups.get(key) ?? []), line]);
   }
   return [...groups.values()].map((group) => ({

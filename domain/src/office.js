@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { PRICE_KINDS } from "./articles.js";
-import { id, price } from "./fields.js";
+import { id, optional, price } from "./fields.js";
 import { jobSchema } from "./jobs.js";
 import { materialLineSchema } from "./material.js";
 import { Problem } from "./problem.js";
@@ -18,11 +17,10 @@ export const jobPlanSchema = z.object({ siteId: id, title, description, plannedD
 /** Only the fields that are named change, so a technician's edit of the others stays. */
 export const jobChangeSchema = jobPlanSchema.extend({ description: description.unwrap() }).partial();
 
-export const linePriceSchema = z.object({
-  price,
-  priceBasis: materialLineSchema.shape.priceBasis,
-  priceKind: z.enum(PRICE_KINDS).default("list"),
-});
+/** `price` is the selling price. Both prices are for `priceBasis` units, and at least one is required. */
+export const linePriceSchema = z
+  .object({ price: optional(price), costPrice: optional(price), priceBasis: materialLineSchema.shape.priceBasis })
+  .refine((prices) => prices.price !== null || prices.costPrice !== null, { message: "required", path: ["price"] });
 
 export const csvFormatSchema = z.object({
   separator: z.enum(Object.keys(SEPARATORS)),

@@ -20,8 +20,8 @@ test("pricing typed-in material leaves the job completed", async ({ desk, tablet
   await openSection(tablet, "Needs the office");
   await tablet.tap("Set price");
   await tablet.tap("Save price");
-  await expect(tablet.field("Price")).toHaveAttribute("aria-invalid", "true");
-  await tablet.type("Price", "85,00");
+  await expect(tablet.field("Selling price")).toHaveAttribute("aria-invalid", "true");
+  await tablet.type("Selling price", "85,00");
   await tablet.tap("100 m");
   await tablet.see("Total for 12 m: €10.20");
   await tablet.tap("Save price");
@@ -31,6 +31,20 @@ test("pricing typed-in material leaves the job completed", async ({ desk, tablet
   await tablet.tap(job.title);
   await tablet.see("€10.20");
   await tablet.see("Completed");
+});
+
+test("giving net-priced material a selling price keeps its cost", async ({ desk, tablet }) => {
+  const job = await desk.assignJob();
+  const line = await addLine(desk.phone, job, { materialId: 1, price: "0.50", priceKind: "net" });
+  await desk.sign(job);
+
+  await openSection(tablet, "Jobs");
+  await tablet.tapAll(job.title, line.text);
+  await tablet.type("Selling price", "0,85");
+  await tablet.tap("Save price");
+
+  await expect(tablet.control(line.text)).toContainText("€10.20");
+  await expect(tablet.control(line.text)).toContainText("Our cost €6.00");
 });
 
 test("linking a typed-in customer to a listed site makes the signed job exportable", async ({ desk, tablet }) => {

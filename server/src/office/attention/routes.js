@@ -8,7 +8,7 @@ import { priceLines } from "./pricing.js";
 
 const described = (summary, inputs) => ({ schema: { summary, tags: ["Office jobs"], ...inputs } });
 
-const pricing = linePriceSchema.extend({ lineIds: z.array(id).min(1).max(2000), unit });
+const pricing = linePriceSchema.safeExtend({ lineIds: z.array(id).min(1).max(2000), unit });
 
 export async function attentionRoutes(app) {
   const { db } = app;

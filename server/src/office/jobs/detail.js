@@ -4,6 +4,7 @@ import { findCompanyDetails } from "../../masterData/company.js";
 import { loadJobs } from "../../sync/jobData.js";
 import { findUpload } from "../../uploads/store.js";
 import { findLateEntries } from "../attention/lateEntries.js";
+import { findLineCosts } from "./lineCosts.js";
 import { findJobSummaries } from "./lists.js";
 
 /** Gives `[{ job, records, report }]` in the order of the export queue. `report` is the one that stands, or null. */
@@ -11,9 +12,15 @@ export async function loadOfficeJobs(tx, companyId, ids) {
   const summaries = await findJobSummaries(tx, companyId, ids);
   if (summaries.length < ids.length) throw new Problem("notFound");
   const loaded = await loadJobs(tx, companyId, ids);
+  const costsByLineId = await findLineCosts(tx, companyId, ids);
+  const addCostPrice = (line) => ({ ...line, costPrice: costsByLineId.get(line.id) });
   return summaries.map((summary) => {
     const { job, records } = loaded.find(({ job }) => job.id === summary.id);
-    return { job: { ...job, ...summary }, records, report: standingReport(job, records) };
+    return {
+      job: { ...job, ...summary },
+      records: { ...records, materialLine: records.materialLine.map(addCostPrice) },
+      report: standingReport(job, records),
+    };
   });
 }
 

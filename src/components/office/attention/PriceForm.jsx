@@ -1,4 +1,5 @@
-import { PRICE_BASES, PRICE_KINDS } from "@voltdocket/domain/articles";
+import { PRICE_BASES } from "@voltdocket/domain/articles";
+import { amountsOf } from "@voltdocket/domain/invoicing";
 import { lineTotal } from "@voltdocket/domain/material";
 import { linePriceSchema } from "@voltdocket/domain/office";
 import { check } from "@voltdocket/domain/problem";
@@ -16,9 +17,9 @@ import { useDraftForm } from "@/hooks/useDraftForm";
 
 function LiveTotal({ form, row, currency }) {
   const { t, format } = useWording();
-  const { data: price } = check(linePriceSchema, useWatch({ control: form.control }));
-  if (!price) return null;
-  const total = format.money(lineTotal({ ...row, ...price }), currency);
+  const { data: prices } = check(linePriceSchema, useWatch({ control: form.control }));
+  if (!prices?.price) return null;
+  const total = format.money(lineTotal({ ...row, ...prices }), currency);
   return (
     <Banner
       icon="calculator"
@@ -30,9 +31,10 @@ function LiveTotal({ form, row, currency }) {
 export default function PriceForm({ job, row }) {
   const { t, format } = useWording();
   const { setPrice } = useOfficeJobActions();
+  const { sellingPrice, costPrice } = amountsOf(row);
   const form = useDraftForm({
     schema: linePriceSchema,
-    defaultValues: { price: row.price ?? "", priceBasis: row.priceBasis, priceKind: row.priceKind ?? "list" },
+    defaultValues: { price: sellingPrice ?? "", costPrice: costPrice ?? "", priceBasis: row.priceBasis },
     draftKey: priceRoute(row),
   });
   const bases = [...new Set([...PRICE_BASES, row.priceBasis])];
@@ -51,16 +53,12 @@ export default function PriceForm({ job, row }) {
       onSubmit={save}
     >
       <RecordRow entity="materialLine" record={row} />
-      <NumberField name="price" label={t("office.price.label")} unit={job.currency} />
+      <NumberField name="price" label={t("office.price.sellingPrice")} unit={job.currency} />
+      <NumberField name="costPrice" label={t("office.price.costPrice")} unit={job.currency} isOptional />
       <ChoiceField
         name="priceBasis"
         label={t("office.price.basis")}
         options={bases.map((value) => ({ value, label: format.quantity(value, row.unit) }))}
-      />
-      <ChoiceField
-        name="priceKind"
-        label={t("office.price.kind")}
-        options={PRICE_KINDS.map((value) => ({ value, label: t(`office.price.kinds.${value}`) }))}
       />
       <LiveTotal form={form} row={row} currency={job.currency} />
     </FormScreen>

@@ -14,6 +14,7 @@ function PricedRow({ row, currency, onPress }) {
   const { t, format } = useWording();
   const per = row.priceBasis === 1 ? format.unit(row.unit) : format.quantity(row.priceBasis, row.unit);
   const price = row.price && t("office.price.per", { price: format.money(row.price, currency), per });
+  const cost = row.costTotal && { total: format.money(row.costTotal, currency) };
 
   return (
     <Row
@@ -29,9 +30,8 @@ function PricedRow({ row, currency, onPress }) {
     >
       <Pills>
         {!row.price && <Pill tone="waiting" label={t("office.price.missing")} />}
-        {row.costTotal && (
-          <Pill tone="waiting" label={t("office.price.costOnly", { total: format.money(row.costTotal, currency) })} />
-        )}
+        {cost && !row.sellingPrice && <Pill tone="waiting" label={t("office.price.costOnly", cost)} />}
+        {cost && row.sellingPrice && <Pill label={t("office.price.cost", cost)} />}
         {row.metalSurcharge && <Pill label={t("office.price.metalSurcharge")} />}
       </Pills>
     </Row>
