@@ -58,6 +58,11 @@ export default {
     de: "Ihr Passwort wurde geändert. Bitte melden Sie sich mit dem neuen an.",
   },
   officeOnly: { status: 403, en: "Only the office can do this.", de: "Das kann nur das Büro." },
+  loginInOtherCompany: {
+    status: 409,
+    en: "You already sign in at another company with this address or number. Ask their office to deactivate you, then try again.",
+    de: "Mit dieser Adresse oder Nummer melden Sie sich schon bei einer anderen Firma an. Bitte lassen Sie sich dort vom Büro deaktivieren und versuchen Sie es dann erneut.",
+  },
   loginTaken: {
     status: 409,
     en: "Someone already signs in with this address or number.",

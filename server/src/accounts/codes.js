@@ -20,15 +20,20 @@ export async function issueCode(db, userId, purpose) {
   return code;
 }
 
-/** Uses up one try, and tells whether the code is right. */
-export async function tryCode(db, userId, code) {
-  const stored = await db.get(
+/** Counts one attempt against the code of each of `users`, and returns the user whose code matches, or null. */
+export async function tryCode(db, users, code) {
+  const storedCodes = await db.all(
     `UPDATE sign_in_codes SET tries = tries + 1
-     WHERE user_id = $1 AND expires_at > now() AND tries < $2
-     RETURNING code_hash`,
-    [userId, MOST_TRIES],
+     WHERE user_id = ANY ($1) AND expires_at > now() AND tries < $2
+     RETURNING user_id, code_hash`,
+    [users.map((user) => user.id), MOST_TRIES],
   );
-  return matchesHash(code, stored?.codeHash);
+  // Hashing anyway keeps the response time from revealing that no code exists.
+  if (storedCodes.length === 0) await matchesHash(code, null);
+  for (const { userId, codeHash } of storedCodes) {
+    if (await matchesHash(code, codeHash)) return users.find((user) => user.id === userId);
+  }
+  return null;
 }
 
 export const noteSendingFailed = (db, userId) =>

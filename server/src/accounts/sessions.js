@@ -5,7 +5,7 @@ import { registerDevice, signOutUser } from "./devices.js";
 import { findAccount } from "./guard.js";
 import { matchesHash } from "./secrets.js";
 import { issueTokens, renewTokens } from "./tokens.js";
-import { findUserByLogin, lockUnchangedUser, setPassword } from "./users.js";
+import { findUserByLogin, listUsersByLogin, lockUnchangedUser, setPassword } from "./users.js";
 
 async function describeSession(tx, tokens) {
   const account = await findAccount(tx, tokens.token);
@@ -46,9 +46,9 @@ export async function signIn(db, { login, password, ...installation }) {
 
 export async function redeemCode(db, { login, code, password, ...installation }) {
   await countAttempt(db, "code", login);
-  const user = await findUserByLogin(db, login);
+  const user = await tryCode(db, await listUsersByLogin(db, login), code);
   const refusal = new Problem("wrongCode", {}, "code");
-  if (!(await tryCode(db, user?.id, code))) throw refusal;
+  if (!user) throw refusal;
 
   return db.transaction(async (tx) => {
     if (!(await lockUnchangedUser(tx, user))) throw refusal;

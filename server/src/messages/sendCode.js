@@ -1,7 +1,7 @@
 import { isMobileNumber } from "@voltdocket/domain/accounts";
 import { Problem } from "@voltdocket/domain/problem";
 import { issueCode, noteSendingFailed } from "../accounts/codes.js";
-import { findUserByLogin } from "../accounts/users.js";
+import { listUsersByLogin } from "../accounts/users.js";
 import { queueTask } from "../db/tasks.js";
 import { wordCodeMessage } from "./wording.js";
 
@@ -12,9 +12,13 @@ export function checkReachable(senders, login) {
 /** Does the same work for any login, so the reply's time does not tell whether the account exists. */
 export const queueCode = (tx, { login, language }) => queueTask(tx, "sendCode", { login, language });
 
+/** Several companies can invite one login, so an office's code is tied to its own member. */
+export const queueMemberCode = (tx, { id, login }) => queueTask(tx, "sendCode", { login, userId: id });
+
 /** Each try makes a new code, so that no code is ever stored in the clear, in the task queue either. */
-export async function sendCode({ db, senders, settings }, { login, language }) {
-  const user = await findUserByLogin(db, login);
+export async function sendCode({ db, senders, settings }, { login, userId, language }) {
+  const users = await listUsersByLogin(db, login);
+  const user = userId ? users.find(({ id }) => id === userId) : users[0];
   if (!user) return;
 
   const purpose = user.passwordHash ? "reset" : "invitation";

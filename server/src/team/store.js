@@ -2,7 +2,7 @@ import { Problem } from "@voltdocket/domain/problem";
 import { deleteCode } from "../accounts/codes.js";
 import { signOutDevices, signOutUser } from "../accounts/devices.js";
 import { createUser, explainTakenLogin } from "../accounts/users.js";
-import { queueCode } from "../messages/sendCode.js";
+import { queueMemberCode } from "../messages/sendCode.js";
 
 const MEMBERS = `
   SELECT u.id, u.display_name, u.login, u.role, u.active,
@@ -33,7 +33,7 @@ export const listDevices = (db, companyId) =>
 
 export async function inviteMember(tx, companyId, invitation) {
   const { id, login } = await createUser(tx, companyId, invitation);
-  await queueCode(tx, { login });
+  await queueMemberCode(tx, { id, login });
   return getMember(tx, companyId, id);
 }
 
@@ -41,7 +41,7 @@ export async function sendNewCode(tx, companyId, id) {
   const { login, active } = await getMember(tx, companyId, id);
   if (!active) throw new Problem("notFound");
   await deleteCode(tx, id);
-  await queueCode(tx, { login });
+  await queueMemberCode(tx, { id, login });
   return getMember(tx, companyId, id);
 }
 
@@ -67,7 +67,7 @@ export async function changeMember(tx, companyId, id, { displayName, role, activ
     await deleteCode(tx, id);
     await signOutUser(tx, id, "accountDeactivated");
   }
-  if (!before.active && member.status === "invited") await queueCode(tx, member);
+  if (!before.active && member.status === "invited") await queueMemberCode(tx, member);
   return member;
 }
 

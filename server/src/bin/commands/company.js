@@ -1,7 +1,7 @@
 import { invitationSchema, isMobileNumber, MESSAGE_LANGUAGES, newCompanySchema } from "@voltdocket/domain/accounts";
 import { parse, Problem } from "@voltdocket/domain/problem";
 import { Command, Option } from "commander";
-import { createCompany, findUserByLogin } from "../../accounts/users.js";
+import { createCompany, listUsersByLogin } from "../../accounts/users.js";
 import { listLicences } from "../../licence/store.js";
 import { readSenderSettings } from "../../settings.js";
 import { inviteMember, sendNewCode } from "../../team/store.js";
@@ -24,13 +24,22 @@ function readInvitation(options) {
 
 const reportQueued = ({ login }) => console.log(`A running server now sends a code to ${login}.`);
 
+/** Unlike an office, the operator is told when another company has the login. */
+async function inviteOfficeUser(tx, companyId, invitation) {
+  const users = await listUsersByLogin(tx, invitation.login);
+  const member = users.find((user) => user.companyId === companyId);
+  if (member) return sendNewCode(tx, companyId, member.id);
+  if (users.length > 0) throw new Problem("loginTaken", {}, "login");
+  return inviteMember(tx, companyId, invitation);
+}
+
 async function create(name, options) {
   const details = parse(newCompanySchema, { name });
   const invitation = readInvitation(options);
   const company = await withDatabase((db) =>
     db.transaction(async (tx) => {
       const created = await createCompany(tx, details);
-      await inviteMember(tx, created.id, invitation);
+      await inviteOfficeUser(tx, created.id, invitation);
       return created;
     }),
   );
@@ -43,8 +52,7 @@ async function invite(idOrName, options) {
   await withDatabase((db) =>
     db.transaction(async (tx) => {
       const { id } = await findCompany(tx, idOrName);
-      const known = await findUserByLogin(tx, invitation.login);
-      await (known?.companyId === id ? sendNewCode(tx, id, known.id) : inviteMember(tx, id, invitation));
+      await inviteOfficeUser(tx, id, invitation);
     }),
   );
   reportQueued(invitation);
