@@ -127,11 +127,15 @@ test("after a restore, one tap resends what the backup lacks", async ({ openPhon
     await phone.setReception(true);
     await phone.see("Everything is with the office");
 
+    await phone.setReception(false);
     await server.restoreBackup();
-    await phone.tap("Sync now");
+    await phone.setReception(true);
+    await phone.signIn(company.technician);
+    await phone.goTo("/sync");
     await phone.see("It no longer has 1 of your entries");
     await phone.tap("Send all again");
-    await expect.poll(() => office.getJob(job.id)).toMatchObject({ title: "Kitchen, phase 2" });
+    const restoredOffice = await officeOf(company);
+    await expect.poll(() => restoredOffice.getJob(job.id)).toMatchObject({ title: "Kitchen, phase 2" });
   } finally {
     await server.stop();
   }

@@ -7,7 +7,7 @@ import { openPhone } from "./phone.js";
 
 /** A company's office `api` and its technician's `phone`, with the steps that most tests of the office start from. */
 export async function openDesk(server, company) {
-  const { api } = await company.office.signIn();
+  const { api, account } = await company.office.signIn();
   const phone = await openPhone(server, company.technician);
 
   async function assignJob(plan) {
@@ -28,6 +28,7 @@ export async function openDesk(server, company) {
     phone,
     assignJob,
     sign,
+    signInOffice: () => account.signIn(company.office),
     detailOf: (job) => api.get(`/office/jobs/${job.id}`),
     itemsOf: async (list, params) => (await api.get(`/office/${list}`, params)).items,
     exportJobs: (jobs, id = randomUUID()) => api.post("/office/exports", { id, jobIds: jobs.map((job) => job.id) }),

@@ -19,6 +19,9 @@ export async function startRestorableServer({ plugins } = {}) {
     get db() {
       return server.db;
     },
+    get outbox() {
+      return server.outbox;
+    },
     createCompany: (options) => server.createCompany(options),
     createBackup: () => dumpDatabase(database.url, dumpPath),
 

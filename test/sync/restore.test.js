@@ -5,6 +5,7 @@ import { releaseMasterData } from "../../dev/demo/masterData.js";
 import { createWording } from "../../src/locales/wording.js";
 import { describeItem } from "../../src/services/sync/describeItems.js";
 import { findDifferences } from "../support/agreement.js";
+import { openTestAccount } from "../support/companies.js";
 import { addLine, addOrder, addTime, addTypedJob, signJob, TYPED_JOB } from "../support/fieldWork.js";
 import { addSite } from "../support/officeJobs.js";
 import { startRestorableServer } from "../support/restorableServer.js";
@@ -22,12 +23,19 @@ async function createBackedUpJob(t) {
   const otherPhone = await scenario.addPhone();
   await server.createBackup();
 
+  async function restoreAndSignIn() {
+    await server.restoreBackup();
+    await scenario.signInOffice();
+    await scenario.phone.signIn();
+    await otherPhone.signIn();
+  }
+
   async function syncAndRestore() {
     await scenario.phone.syncFully();
-    await server.restoreBackup();
+    await restoreAndSignIn();
     await scenario.phone.syncFully();
   }
-  return { ...scenario, server, job, line, otherPhone, syncAndRestore };
+  return { ...scenario, server, job, line, otherPhone, restoreAndSignIn, syncAndRestore };
 }
 
 const listItemKinds = async (phone) => (await listProblems(phone)).map(({ kind, entity }) => `${kind} ${entity}`);
@@ -96,11 +104,11 @@ describe("after a restore", { concurrency: 3 }, () => {
   });
 
   test("an unsent edit of a record that the backup lacks is kept", async (t) => {
-    const { server, phone, job, loadJob } = await createBackedUpJob(t);
+    const { phone, job, restoreAndSignIn, loadJob } = await createBackedUpJob(t);
     const entry = await addTime(phone, job, "08:00", "09:00");
     await phone.syncFully();
     await phone.edit("timeEntry", entry.id, { note: "Unsent" });
-    await server.restoreBackup();
+    await restoreAndSignIn();
     await phone.syncFully();
     await resendLostItems(phone);
 
@@ -151,7 +159,7 @@ describe("after a restore", { concurrency: 3 }, () => {
   });
 
   test("records on a job whose assignment the backup lacks arrive once the office assigns it again", async (t) => {
-    const { server, company, job, addPhone, updateJob, loadJob } = await createBackedUpJob(t);
+    const { server, company, job, addPhone, updateJob, restoreAndSignIn, loadJob } = await createBackedUpJob(t);
     const colleague = await company.addUser();
     const colleaguePhone = await addPhone(colleague);
     await server.createBackup();
@@ -159,7 +167,8 @@ describe("after a restore", { concurrency: 3 }, () => {
     await colleaguePhone.syncFully();
     await addTime(colleaguePhone, job, "08:00", "09:00");
     await colleaguePhone.syncFully();
-    await server.restoreBackup();
+    await restoreAndSignIn();
+    await colleaguePhone.signIn();
     await colleaguePhone.syncFully();
     await resendLostItems(colleaguePhone);
     assert.deepEqual(await listItemKinds(colleaguePhone), ["failed job", "failed timeEntry"]);
@@ -171,11 +180,11 @@ describe("after a restore", { concurrency: 3 }, () => {
   });
 
   test("master data is downloaded again although its version number is unchanged", async (t) => {
-    const { server, office, phone } = await createBackedUpJob(t);
+    const { office, phone, restoreAndSignIn } = await createBackedUpJob(t);
     await addSite(office, { name: "Before restore" });
     await releaseMasterData(office);
     await phone.syncFully();
-    await server.restoreBackup();
+    await restoreAndSignIn();
     await addSite(office, { name: "After restore" });
     await releaseMasterData(office);
     await phone.syncFully();
@@ -198,6 +207,28 @@ describe("after a restore", { concurrency: 3 }, () => {
     await newPhone.signIn();
     await newPhone.syncFully();
     assert.deepEqual(await listItemKinds(newPhone), ["lost materialLine"]);
+  });
+
+  test("a device that was signed out after the backup stays signed out", async (t) => {
+    const { server, office, phone } = await createBackedUpJob(t);
+    await office.post(`/office/devices/${phone.session.device.id}/sign-out`);
+    await server.restoreBackup();
+
+    await assert.rejects(phone.api.post("/sync", { ops: [] }), { code: "signInExpired" });
+  });
+
+  test("an invitation code that was used after the backup does not work again", async (t) => {
+    const { server, office } = await createBackedUpJob(t);
+    const login = "nina@example.com";
+    await office.post("/office/team", { displayName: "Nina Vogt", login, role: "technician" });
+    const { code } = await server.outbox.take(login);
+    const redeemCode = async () =>
+      (await openTestAccount(server.url)).redeemCode({ login, code, password: "blue cable ladder" });
+    await server.createBackup();
+    await redeemCode();
+    await server.restoreBackup();
+
+    await assert.rejects(redeemCode(), { code: "wrongCode" });
   });
 
   test("without the admin command, a phone whose cursor is ahead of the server keeps its queue", async (t) => {

@@ -40,3 +40,5 @@ export const noteSendingFailed = (db, userId) =>
   db.run("UPDATE sign_in_codes SET sending_failed = true WHERE user_id = $1", [userId]);
 
 export const deleteCode = (tx, userId) => tx.run("DELETE FROM sign_in_codes WHERE user_id = $1", [userId]);
+
+export const expireAllCodes = (tx) => tx.run("UPDATE sign_in_codes SET expires_at = now()");

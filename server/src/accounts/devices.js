@@ -49,3 +49,9 @@ export async function signOutUser(tx, userId, reason, { exceptDeviceId } = {}) {
   const deviceIds = devices.map(({ id }) => id).filter((id) => id !== exceptDeviceId);
   await signOutDevices(tx, deviceIds, reason);
 }
+
+export async function signOutAllDevices(tx, reason) {
+  const devices = await tx.all("SELECT id FROM devices");
+  const deviceIds = devices.map(({ id }) => id);
+  await signOutDevices(tx, deviceIds, reason);
+}

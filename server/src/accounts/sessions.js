@@ -1,7 +1,7 @@
 import { Problem } from "@voltdocket/domain/problem";
 import { countAttempt, forgetWrongGuesses } from "./attempts.js";
-import { deleteCode, tryCode } from "./codes.js";
-import { registerDevice, signOutUser } from "./devices.js";
+import { deleteCode, expireAllCodes, tryCode } from "./codes.js";
+import { registerDevice, signOutAllDevices, signOutUser } from "./devices.js";
 import { findAccount } from "./guard.js";
 import { matchesHash } from "./secrets.js";
 import { issueTokens, renewTokens } from "./tokens.js";
@@ -72,3 +72,10 @@ export async function changePassword(db, { login, deviceId }, { currentPassword,
 
 export const refreshSession = (db, refreshToken) =>
   db.transaction(async (tx) => describeSession(tx, await renewTokens(tx, refreshToken)));
+
+/** A backup can hold tokens and codes that were revoked or used after it was made. */
+export const revokeAllSessions = (db) =>
+  db.transaction(async (tx) => {
+    await signOutAllDevices(tx, "signInExpired");
+    await expireAllCodes(tx);
+  });

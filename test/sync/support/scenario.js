@@ -4,13 +4,15 @@ import { openPhone } from "../../support/phone.js";
 
 /** A new company with its `office` API client and its technician's `phone`. Phones close when test `t` ends. */
 export async function createScenario(t, server, companyOptions) {
-  const { company, api: office, phone, assignJob, sign, exportJobs } = await openNewDesk(t, server, companyOptions);
+  const desk = await openNewDesk(t, server, companyOptions);
+  const { company, api: office, phone, assignJob, sign, exportJobs, signInOffice } = desk;
 
   return {
     company,
     office,
     phone,
     assignJob,
+    signInOffice,
 
     /** Another device, already synced. */
     async addPhone(user = company.technician) {
