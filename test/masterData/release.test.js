@@ -100,6 +100,18 @@ test("during a release phones sync and see none of it, and edits made meanwhile 
   await assertEqualToServer(master, server.db, company.id);
 });
 
+test("a site edit that commits after a release has run waits for the next release", async () => {
+  const { company, editShop, release, overview } = await openReleasedOffice();
+  await editShop({ label: "Bakery" });
+
+  await server.db.transaction(async (tx) => {
+    await tx.run("UPDATE sites SET label = 'Café' WHERE company_id = $1 AND label = 'Bakery'", [company.id]);
+    await release();
+  });
+
+  assert.equal((await overview()).waiting.sites, 1);
+});
+
 test("article edits that race with releases all reach the phone", async () => {
   const { api, company, editArticle, release } = await openReleasedOffice();
   const { master, download } = await openMasterPhone(api);

@@ -15,9 +15,11 @@ export function startRelease(db, companyId) {
   });
 }
 
+/** One statement has one snapshot, so it clears exactly the directory_edits whose records it compares. */
 function stampChangedRecords(tx, companyId, version) {
   return tx.run(
-    `INSERT INTO released_records (company_id, kind, id, version, position, record)
+    `WITH cleared AS (DELETE FROM directory_edits WHERE company_id = $1)
+     INSERT INTO released_records (company_id, kind, id, version, position, record)
      SELECT $1::uuid, kind, id, $2, row_number() OVER (ORDER BY array_position($3, kind), id), record
      FROM (${CHANGED_RECORDS}) changed
      ON CONFLICT (company_id, kind, id)

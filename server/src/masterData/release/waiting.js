@@ -3,6 +3,9 @@ import { MASTER_RECORD_KINDS } from "@voltdocket/domain/masterData";
 import { COMPANY_DETAILS } from "../company.js";
 
 const ofCompany = (table) => `${table} WHERE company_id = $1`;
+// Lookups by id omit company_id: with outdated statistics, PostgreSQL would scan the company's rows once per id.
+const filterEdited = (table) =>
+  `${table} WHERE id = ANY (ARRAY(SELECT record_id FROM ${ofCompany("directory_edits")}))`;
 
 /** Where each kind's current rows come from, and the fields that phones get. */
 const SOURCES = {
@@ -10,9 +13,9 @@ const SOURCES = {
     `(SELECT $1::uuid AS id, * FROM (${COMPANY_DETAILS}) details) company`,
     ["name", "address", "phone", "email", "currency"],
   ],
-  customers: [ofCompany("customers"), ["number", "name", "active"]],
-  sites: [ofCompany("sites"), ["customerId", "label", "addressText", "active"]],
-  circuits: [ofCompany("circuits"), ["siteId", "name", "loopImpedanceLimit", "active"]],
+  customers: [filterEdited("customers"), ["number", "name", "active"]],
+  sites: [filterEdited("sites"), ["customerId", "label", "addressText", "active"]],
+  circuits: [filterEdited("circuits"), ["siteId", "name", "loopImpedanceLimit", "active"]],
   activityTypes: [ofCompany("activity_types"), ["name", "active"]],
   // A supplier that never had an article means nothing to a phone.
   suppliers: [`${ofCompany("suppliers")} AND revision > 0`, ["name"]],
@@ -31,11 +34,13 @@ function selectCurrent(kind) {
 
 /**
  * Selects the records of company $1 that differ from their released copy.
- * Comparing needs no flag or lock: whatever is edited during a release simply still differs afterwards.
+ * Comparing needs no lock: a record that is edited during a release still differs afterwards.
  */
 export const CHANGED_RECORDS = `
   SELECT * FROM (${MASTER_RECORD_KINDS.map(selectCurrent).join(" UNION ALL ")}) current_records
-  EXCEPT SELECT kind, id, record FROM released_records WHERE company_id = $1`;
+  WHERE record IS DISTINCT FROM (
+    SELECT record FROM released_records WHERE (kind, id) = (current_records.kind, current_records.id)
+  )`;
 
 /** How many records of each kind, and how many articles, the next release would send. */
 export async function countWaiting(db, companyId, releasedVersion) {
