@@ -1,5 +1,6 @@
 import { toFieldName } from "@voltdocket/domain/columns";
 import pg from "pg";
+import { createPool } from "./pool.js";
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -40,11 +41,7 @@ function queriesOn(client) {
 
 /** `all` and `get` give rows with camelCase keys; `run` gives the number of rows changed. */
 export function connectDatabase({ url, poolSize, log }) {
-  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: 10_000, types });
-  // A connection that PostgreSQL drops fails its query and is replaced. Unheard, the event would end the process.
-  const noteLoss = (error) => log.warn({ reason: error.message }, "Lost a database connection");
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", noteLoss));
+  const pool = createPool({ url, poolSize, log, types });
 
   /** Resolves only after the commit. `tx.client` is the driver's own client, for COPY. */
   async function transaction(work, { readOnly = false } = {}) {

@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, run } from "graphile-worker";
+import { createPool } from "./pool.js";
 
 const LOG_METHODS = { error: "error", warning: "warn", info: "debug", debug: "trace" };
 const REPORT_EVERY_MS = 5_000;
@@ -34,6 +35,8 @@ export const freeTasksOfDeadServers = (db, silentFor = PRESUMED_DEAD_AFTER) =>
 
 /** Runs queued tasks until `stop()`. A runner that gave up while the database was away is started again. */
 export async function startTaskRunner({ db, databaseUrl, taskList, log }) {
+  // With a pool of its own, graphile-worker removes the error listeners on stop and does not wait for it to close.
+  const pgPool = createPool({ url: databaseUrl, poolSize: 3, log });
   const stopping = new AbortController();
   let runner;
   let runnerId;
@@ -43,11 +46,10 @@ export async function startTaskRunner({ db, databaseUrl, taskList, log }) {
     events.once("pool:create", ({ workerPool }) => (runnerId = workerPool.id));
     events.once("stop", () => (runner = null));
     runner = await run({
-      connectionString: databaseUrl,
+      pgPool,
       taskList,
       events,
       concurrency: 3,
-      maxPoolSize: 3,
       noHandleSignals: true,
       parsedCronItems: [],
       logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
@@ -75,6 +77,7 @@ export async function startTaskRunner({ db, databaseUrl, taskList, log }) {
       stopping.abort();
       await checkingIn;
       await runner?.stop();
+      await pgPool.end();
     },
   };
 }
