@@ -14,7 +14,9 @@ test("a draft survives Back", async ({ phone }) => {
 
 test("a draft survives an app restart", async ({ phone, job }) => {
   await phone.type("Work done", WORK_DONE);
-  await phone.tap("Hide keyboard");
+  // The draft is written asynchronously. Reading it back ensures that the write has finished.
+  await phone.tapAll("Back", "Add diary entry");
+  await expect(phone.field("Work done")).toHaveValue(WORK_DONE);
   await phone.restart();
   await phone.tapAll(job.title, "Diary", "Add diary entry");
 
