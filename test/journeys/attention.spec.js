@@ -35,7 +35,7 @@ test("pricing typed-in material leaves the job completed", async ({ desk, tablet
 
 test("giving net-priced material a selling price keeps its cost", async ({ desk, tablet }) => {
   const job = await desk.assignJob();
-  const line = await addLine(desk.phone, job, { materialId: 1, price: "0.50", priceKind: "net" });
+  const line = await addLine(desk.phone, job, { price: "0.50", priceKind: "net" });
   await desk.sign(job);
 
   await openSection(tablet, "Jobs");
