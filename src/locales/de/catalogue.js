@@ -38,6 +38,8 @@ export default {
     text: "Bezeichnung",
     basis: "Preis gilt für",
     kinds: { list: "Listenpreis", net: "Nettopreis" },
+    priceLabel: "Preis",
+    kind: "Art des Preises",
     kindHint: "Der Nettopreis ist Ihr Einkaufspreis. Monteure sehen ihn nie.",
     net: "%{price} netto",
     ean: "EAN",

@@ -38,6 +38,8 @@ export default {
     text: "Description",
     basis: "Price is for",
     kinds: { list: "List price", net: "Net price" },
+    priceLabel: "Price",
+    kind: "Kind of price",
     kindHint: "A net price is what you pay. Technicians never see it.",
     net: "%{price} net",
     ean: "EAN",

@@ -11,7 +11,7 @@ export default function PriceFields({ form }) {
   const unit = useWatch({ control: form.control, name: "unit" });
   return (
     <>
-      <NumberField name="price" label={t("office.price.label")} unit={useCurrency()} isOptional />
+      <NumberField name="price" label={t("catalogue.article.priceLabel")} unit={useCurrency()} isOptional />
       <ChoiceField
         name="priceBasis"
         label={t("catalogue.article.basis")}
@@ -19,7 +19,7 @@ export default function PriceFields({ form }) {
       />
       <ChoiceField
         name="priceKind"
-        label={t("office.price.kind")}
+        label={t("catalogue.article.kind")}
         hint={t("catalogue.article.kindHint")}
         options={PRICE_KINDS.map((value) => ({ value, label: t(`catalogue.article.kinds.${value}`) }))}
       />
