@@ -67,7 +67,9 @@ const doSpansOverlap = (span, other) =>
 
 function matchRun(pattern, spellings, taken) {
   let best = null;
-  for (const spelling of spellings) {
+  // React Native compiles for...of to an iterator helper, which is slow in this innermost loop.
+  for (let index = 0; index < spellings.length; index += 1) {
+    const spelling = spellings[index];
     if (!spelling.isShown && pattern.key.length < SHORTEST_UNSHOWN) break;
     for (let at = spelling.run.indexOf(pattern.key); at >= 0; at = spelling.run.indexOf(pattern.key, at + 1)) {
       const found = scoreSpan(pattern, spelling, at);
@@ -89,6 +91,9 @@ function matchAll(parts, spellings, taken) {
   return whole;
 }
 
+const matchAny = (options, spellings, taken) =>
+  options.reduce((best, option) => pickLowerCost(best, matchCondition(option, spellings, taken)), null);
+
 /**
  * The closest way in which an article's spellings meet a condition, as `{ cost, spans }`, or null.
  * It avoids the spans that earlier words have `taken`: in "akku 12v 12", the second 12 asks for another one.
@@ -97,8 +102,7 @@ export function matchCondition(condition, spellings, taken = []) {
   const { parts, options, cost = 0 } = condition;
   let found = null;
   if (parts) found = matchAll(parts, spellings, taken);
-  else if (options)
-    for (const option of options) found = pickLowerCost(found, matchCondition(option, spellings, taken));
+  else if (options) found = matchAny(options, spellings, taken);
   else found = matchRun(condition, spellings, taken);
   if (found) found.cost += cost;
   return found;

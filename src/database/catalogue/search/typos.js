@@ -11,19 +11,18 @@ const MOST_CORRECTIONS = 8;
 /** Every word one slip away, the likeliest slips first: swapped, missing, extra and wrong letters. */
 function oneEditFrom(word) {
   const letters = [...(ALPHABETS.find((alphabet) => alphabet.includes(word[1])) ?? word)];
-  const cuts = Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)]);
-  const inner = cuts.slice(0, -1);
-  const swaps = inner.map(([head, tail]) => head + tail.charAt(1) + tail[0] + tail.slice(2));
+  const [swaps, insertions, deletions, substitutions] = [[], [], [], []];
+  for (let index = 0; index <= word.length; index += 1) {
+    const [head, current, tail] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
+    letters.forEach((letter) => insertions.push(head + letter + current + tail));
+    if (current === "") break;
+    swaps.push(head + tail.charAt(0) + current + tail.slice(1));
+    deletions.push(head + tail);
+    letters.forEach((letter) => substitutions.push(head + letter + tail));
+  }
   // Any other edit of a three-letter word would match dozens of unrelated ones.
-  if (word.length < SHORTEST_WORD) return swaps.filter((swap) => swap !== word);
-  const edits = new Set([
-    ...swaps,
-    ...cuts.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail)),
-    ...inner.map(([head, tail]) => head + tail.slice(1)),
-    ...inner.flatMap(([head, tail]) => letters.map((letter) => head + letter + tail.slice(1))),
-  ]);
-  edits.delete(word);
-  return [...edits];
+  const edits = word.length < SHORTEST_WORD ? swaps : swaps.concat(insertions, deletions, substitutions);
+  return edits.filter((edit) => edit !== word);
 }
 
 /** Mantelleitung is a word even where the catalogue only has "Mantelltg". */

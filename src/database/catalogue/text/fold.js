@@ -1,5 +1,10 @@
 const ACCENT = "\u0301";
 
+// Most input needs no folding, and `test` is much cheaper than a `replace` that finds nothing.
+const NON_ASCII = /[\u0080-\uffff]/;
+const SHARP_S_OR_ACCENT = /[ß\u0301]/;
+const UMLAUT_DIGRAPH = /[aou]e/;
+
 // What Unicode's own decomposition leaves alone, or would turn into several characters.
 const plainCharacters = new Map(
   Object.entries({ æ: "a", œ: "o", ø: "o", đ: "d", ł: "l", ı: "i", ς: "σ", µ: "u", μ: "u" }).concat(
@@ -22,15 +27,22 @@ function foldCharacter(character) {
 }
 
 /** Lower case without accents, in any script. Every character keeps its position. */
-export const foldCharacters = (text) =>
-  text
+export function foldCharacters(text) {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return text
     .replace(/[øØ](?= ?\d)/g, " ")
     .replace(/[\u0080-\uffff]/g, foldCharacter)
     .toLowerCase();
+}
 
-export const foldSharpS = (letters) => letters.replace(/[ß\u0301]/g, (found) => (found === ACCENT ? "" : "ss"));
+export const foldSharpS = (letters) =>
+  SHARP_S_OR_ACCENT.test(letters) ? letters.replaceAll("ß", "ss").replaceAll(ACCENT, "") : letters;
 
 /** Makes "ue" the same as "ü", which has already become "u". */
-export const foldUmlauts = (letters) => letters.replace(/([aou])e/g, "$1");
+export const foldUmlauts = (letters) => (UMLAUT_DIGRAPH.test(letters) ? letters.replace(/([aou])e/g, "$1") : letters);
 
-export const reverseWord = (word) => word.split("").reverse().join("");
+export function reverseWord(word) {
+  let reversed = "";
+  for (let index = word.length - 1; index >= 0; index -= 1) reversed += word[index];
+  return reversed;
+}

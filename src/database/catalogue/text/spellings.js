@@ -5,13 +5,10 @@ const LOST_LETTERS = ["a", "o", "u", "ss"];
 
 /** `run` is all keys in a row, so that spaces and hyphens never matter. Token n begins at `offsets[n]`. */
 function spell(tokens, keyOf, isShown) {
+  const keys = tokens.map(keyOf);
   const offsets = [0];
-  let run = "";
-  for (const token of tokens) {
-    run += keyOf(token);
-    offsets.push(run.length);
-  }
-  return { tokens, run, offsets, isShown };
+  keys.forEach((key, index) => offsets.push(offsets[index] + key.length));
+  return { tokens, run: keys.join(""), offsets, isShown };
 }
 
 function guessLostLetters(tokens) {
@@ -26,10 +23,14 @@ function guessLostLetters(tokens) {
 function spellingsOfField(text, isShown) {
   if (!text) return [];
   const tokens = tokenize(text);
-  const ways = tokens.some((token) => token.key.includes("?")) ? guessLostLetters(tokens) : [(token) => token.key];
+  const folded = spell(tokens, (token) => token.key, isShown);
+  const hasLostLetters = folded.run.includes("?");
+  const spellings = hasLostLetters ? guessLostLetters(tokens).map((keyOf) => spell(tokens, keyOf, isShown)) : [folded];
   // The "oe" in Schukoeinsatz is no umlaut, and folding it would hide "einsatz".
-  if (tokens.some((token) => token.key !== token.literal)) ways.push((token) => token.literal.replace(/\?/g, "u"));
-  return ways.map((keyOf) => spell(tokens, keyOf, isShown));
+  if (tokens.some((token) => token.key !== token.literal)) {
+    spellings.push(spell(tokens, (token) => token.literal.replaceAll("?", "u"), isShown));
+  }
+  return spellings;
 }
 
 /** Every way to read an article's searchable fields. Most fields have one. */
