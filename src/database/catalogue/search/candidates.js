@@ -1,7 +1,4 @@
 import { readArticles } from "../articleRows.js";
-import { BAND_SIZE } from "../schema.js";
-import { reverseWord } from "../text/fold.js";
-import { endingsExpression, buildTierExpressions } from "./expression.js";
 import { sortByRelevance, judge } from "./rank.js";
 
 export const PAGE_SIZE = 50;
@@ -15,48 +12,21 @@ const MAX_FETCH_COUNT_WITHOUT_HITS = 40;
 const isPageComplete = (hitCount, fetchCount) =>
   hitCount >= MIN_HIT_COUNT || fetchCount >= (hitCount > 0 ? MAX_FETCH_COUNT : MAX_FETCH_COUNT_WITHOUT_HITS);
 
-const createIndexSource = (expression) => ({
-  selectIds: `SELECT rowid % ${BAND_SIZE} AS id FROM article_terms($expression)`,
-  params: { $expression: expression },
-});
-
-/** The compounds that end in the query's one word. The vocabulary spares the scan where there are none. */
-function createEndingsSource(query) {
-  const expression = endingsExpression(query);
-  if (!expression) return null;
-  const { selectIds, params } = createIndexSource(expression);
-  return {
-    selectIds: `${selectIds} WHERE EXISTS (
-      SELECT 1 FROM article_words WHERE backwards > $ending AND backwards <= $ending || char(0xfffd))`,
-    params: { ...params, $ending: reverseWord(query.words[0].tokens[0].key) },
-  };
-}
-
-/**
- * Where to look for hits, best first. Starts of numbers and ends of compounds each get a share of the first page,
- * or a thousand short texts with "Dose" would hide every Steckdose.
- */
-export function sourcesOf(query, numberSource = null) {
-  if (query.words.length === 0) return [];
-  const shares = [numberSource, createEndingsSource(query)].filter(Boolean);
-  return [
-    ...shares.map((source) => ({ ...source, isShare: true })),
-    ...buildTierExpressions(query).map(createIndexSource),
-    ...(numberSource ? [numberSource] : []),
-  ];
-}
-
 function toHit(query, article, { costOf }) {
+  // A download may deactivate an article after its id was read for a later page.
+  if (!article.active) return null;
   const hit = judge(query, article);
   return costOf ? { article, spansByWord: [], ...hit, cost: Math.min(costOf(article), hit?.cost ?? Infinity) } : hit;
 }
 
-const fetchCandidates = (db, { selectIds, params }, seenIds, limit) =>
-  readArticles(
+function fetchCandidates(db, { selectIds, params }, seenIds, limit) {
+  if (seenIds.length === 0) return readArticles(db, `${selectIds} LIMIT ${limit}`, params);
+  return readArticles(
     db,
-    `SELECT DISTINCT id FROM (${selectIds}) WHERE id NOT IN (SELECT value FROM json_each($seen)) LIMIT ${limit}`,
+    `SELECT id FROM (${selectIds}) WHERE id NOT IN (SELECT value FROM json_each($seen)) LIMIT ${limit}`,
     { ...params, $seen: JSON.stringify(seenIds) },
   );
+}
 
 /** The next page of `hits`, closest first, and the `rest` to pass in for the page after it (null at the end). */
 export async function nextHits(db, query, rest) {

@@ -63,14 +63,15 @@ function compileCondition(condition, tier) {
 }
 
 /** One FTS5 expression for each tier that differs from the one before. Each finds the hits of the earlier ones. */
-export function buildTierExpressions({ words, tiers = Object.values(TIER) }) {
+export function buildTierExpressions({ words }) {
+  if (words.length === 0) return [];
   const everyWord = { parts: words.map((word) => word.condition) };
-  return [...new Set(tiers.map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
+  return [...new Set(Object.values(TIER).map((tier) => joinOperands("AND", compileCondition(everyWord, tier))))];
 }
 
 /** For a query of one word, the compounds that end in it. Null for any other query. */
 export function endingsExpression({ words }) {
   const [token, ...others] = words.flatMap((word) => word.tokens);
-  if (others.length > 0 || token.kind !== "word" || token.key.length < PIECE_LENGTH) return null;
+  if (others.length > 0 || token?.kind !== "word" || token.key.length < PIECE_LENGTH) return null;
   return `${joinOperands("AND", selectPieces(token.key, true).map(quoteTerm))} NOT ${quoteTerm(startTerm(token.key))}`;
 }

@@ -1,4 +1,4 @@
-import { readArticles } from "../articleRows.js";
+import { articlesById } from "../articleRows.js";
 import { numberKey } from "../text/tokens.js";
 
 const SHORTEST_NUMBER_PART = 3;
@@ -24,15 +24,18 @@ const exactness = (article, typed, key) =>
     key.length >= SHORTEST_NUMBER_PART,
   ].indexOf(true);
 
-/** The articles whose number, EAN or manufacturer's number is what was typed, in that order. */
-export async function findByNumber(db, typed) {
+/** A source of the articles whose number, EAN or manufacturer's number is `typed`, or null if its key is empty. */
+export function createExactSource(typed) {
   const key = numberKey(typed);
-  if (key === "") return [];
-  const articles = await readArticles(db, `SELECT rowid AS id FROM article_numbers(?) LIMIT ${MOST_EXACT_HITS}`, [
-    paddings(key)
-      .map((padded) => `"${padded}"`)
-      .join(" OR "),
-  ]);
+  if (key === "") return null;
+  const terms = paddings(key).map((padded) => `"${padded}"`);
+  return { selectIds: "SELECT rowid AS id FROM article_numbers($numbers)", params: { $numbers: terms.join(" OR ") } };
+}
+
+/** Reads the exact source's `ids`, ordered by the field that matched: article number, EAN, manufacturer's number. */
+export async function readExactArticles(db, typed, ids) {
+  const key = numberKey(typed);
+  const articles = await articlesById(db, ids.slice(0, MOST_EXACT_HITS));
   return articles
     .map((article) => ({ article, rank: exactness(article, typed, key) }))
     .filter(({ rank }) => rank >= 0)
@@ -48,7 +51,7 @@ export function numberStartSource(typed) {
     `SELECT doc AS id FROM article_number_list WHERE term >= ${start} AND term <= ${start} || char(0xfffd)`;
   const starts = /^\d/.test(key) ? ["$key", "'0' || $key", "'00' || $key"] : ["$key"];
   return {
-    selectIds: starts.map(startingWith).join(" UNION ALL "),
+    selectIds: `SELECT DISTINCT id FROM (${starts.map(startingWith).join(" UNION ALL ")})`,
     params: { $key: key },
     // A few digits are more often a size than the start of a number.
     costOf: (article) => (key.length > 4 ? 1 : 2.2) + (numberKey(article.articleNo).includes(key) ? 0 : 0.5),

@@ -1,5 +1,5 @@
 import { joinKeys } from "../text/tokens.js";
-import { allOf, anyOf, run, TIER, wordToken } from "./conditions.js";
+import { allOf, anyOf, run, wordToken } from "./conditions.js";
 import { numberStartSource } from "./numbers.js";
 import { endsInUnit, readingsOf } from "./readings.js";
 import { correctionsOf } from "./typos.js";
@@ -110,7 +110,7 @@ function buildNumberQueries(query) {
   const words = query.words.filter((word) => word !== number);
   if (!number || words.length === 0) return [];
   const { selectIds, params } = numberStartSource(number.typed);
-  return [{ ...query, words, sources: [{ selectIds, params }] }];
+  return [{ ...query, words, plan: { exactIds: [], sources: [{ selectIds, params }] } }];
 }
 
 function omitWords(query, omitted) {
@@ -130,8 +130,7 @@ export async function* generateRepairs(db, query) {
   yield await reread(db, query, suspects, [asTypo]);
 
   const letterWords = query.words.filter(isLetters).reverse().slice(0, MAX_LOOSENED_WORDS);
-  // These expressions are costly to scan and rarely have many hits, so the tier that includes the others is read first.
-  let loosened = { ...query, tiers: [TIER.otherReadings] };
+  let loosened = query;
   for (const [words, ways] of [
     [letterWords, [splitCompound, asCutShort, findContractions]],
     [suspects, [findCompoundSuffix]],
@@ -143,5 +142,5 @@ export async function* generateRepairs(db, query) {
 
   if (unknown.length > 0) yield omitWords(query, unknown);
   const knownLetterWords = letterWords.filter((word) => !unknown.includes(word));
-  yield knownLetterWords.flatMap((word) => omitWords({ ...query, tiers: loosened.tiers }, [...unknown, word]));
+  yield knownLetterWords.flatMap((word) => omitWords(query, [...unknown, word]));
 }

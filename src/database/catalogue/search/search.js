@@ -1,12 +1,13 @@
 import { spellingsOf } from "../text/spellings.js";
 import { tokenize } from "../text/tokens.js";
-import { nextHits, sourcesOf } from "./candidates.js";
+import { nextHits } from "./candidates.js";
 import { matchedRanges } from "./highlight.js";
 import { matchCondition } from "./match.js";
-import { findByNumber, numberStartSource } from "./numbers.js";
+import { readExactArticles } from "./numbers.js";
 import { parseQuery } from "./query.js";
 import { judge } from "./rank.js";
 import { generateRepairs } from "./repairs.js";
+import { planSearch } from "./sources.js";
 
 export const MAX_QUERY_LENGTH = 120;
 
@@ -28,7 +29,10 @@ function correctionsIn(query, { article, spansByWord }) {
   });
 }
 
-async function firstHits(db, query, { ownArticles, exact = [], numberSource }) {
+/** `typed` is also looked up as a number. A repaired query has none. */
+async function firstHits(db, query, { ownArticles, typed = "" }) {
+  const { exactIds, sources } = query.plan ?? (await planSearch(db, query, typed));
+  const exact = await readExactArticles(db, typed, exactIds);
   const exactHits = exact.map((article) => ({ article: { ...article, isExact: true }, spansByWord: [] }));
   const ownHits = ownArticles
     .filter(({ article }) => !exact.some(({ id }) => id === article.id))
@@ -36,18 +40,14 @@ async function firstHits(db, query, { ownArticles, exact = [], numberSource }) {
     .filter(Boolean);
   const leading = [...exactHits, ...ownHits];
   const seenIds = leading.map((hit) => hit.article.id);
-  const sources = query.sources ?? sourcesOf(query, numberSource);
   const { hits, rest } = await nextHits(db, query, { sources, seenIds });
-  // With more than a page of candidates, the earlier tiers are needed to put the closest ones on the first page.
-  if (query.tiers && rest) return firstHits(db, { ...query, tiers: undefined }, { ownArticles });
   return { query, hits: [...leading, ...hits], rest };
 }
 
 /** Returns a `{ query, hits, rest }` for the typed query, or else for each query of the first repair that has hits. */
 async function findResultSets(db, typed, ownArticles) {
   const query = parseQuery(typed);
-  const exact = await findByNumber(db, typed);
-  const asTyped = await firstHits(db, query, { ownArticles, exact, numberSource: numberStartSource(typed) });
+  const asTyped = await firstHits(db, query, { ownArticles, typed });
   if (asTyped.hits.length > 0) return [asTyped];
 
   for await (const repairedQueries of generateRepairs(db, query)) {
