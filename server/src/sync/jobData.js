@@ -2,7 +2,7 @@ import { Problem } from "@voltdocket/domain/problem";
 import { isLive, isSameContent, jobIdOf, parseRecord } from "@voltdocket/domain/records";
 import { findLatestChanges } from "./changeLog.js";
 import { withCompanyLock } from "./companyLock.js";
-import { findJobsWithNewStatus } from "./jobStatus.js";
+import { updateJobStatuses } from "./jobStatus.js";
 import { STARTING_FIELDS, writeVersions } from "./writeVersions.js";
 
 export { findRecords, loadJobs } from "./recordTables.js";
@@ -35,9 +35,7 @@ function createChanges(tx, companyId, counter) {
     await write(records.map((fields) => mergedVersion(entity, fields, latest.get(fields.id), counter.changedAt)));
   }
 
-  async function deriveStatuses() {
-    if (touchedJobIds.size > 0) await save("job", await findJobsWithNewStatus(tx, companyId, [...touchedJobIds]));
-  }
+  const deriveStatuses = () => updateJobStatuses(tx, companyId, counter, [...touchedJobIds]);
 
   return { now: counter.changedAt, save, write, deriveStatuses };
 }

@@ -2,7 +2,7 @@ import { deriveProgress, getUnsignedStatus } from "@voltdocket/domain/jobs";
 import { loadJobs } from "./recordTables.js";
 
 /** Returns `{ id, status, completedAt }` for those of `jobIds` whose records now give another status. */
-export async function findJobsWithNewStatus(tx, companyId, jobIds) {
+async function findJobsWithNewStatus(tx, companyId, jobIds) {
   const jobs = await tx.all(
     `SELECT id, status, EXISTS (SELECT FROM work_reports WHERE job_id = jobs.id) AS has_report,
        EXISTS (SELECT FROM record_changes WHERE job_id = jobs.id AND id <> jobs.id AND NOT deleted) AS has_records
@@ -22,4 +22,20 @@ export async function findJobsWithNewStatus(tx, companyId, jobIds) {
     return status === job.status && completedAt === job.completedAt ? [] : { id: job.id, status, completedAt };
   });
   return [...unsignedUpdates, ...signedUpdates];
+}
+
+/** Stores and stamps the status of those `jobIds` where it changed. Their `rev` stays, so no edit conflicts. */
+export async function updateJobStatuses(tx, companyId, counter, jobIds) {
+  const jobs = jobIds.length > 0 ? await findJobsWithNewStatus(tx, companyId, jobIds) : [];
+  if (jobs.length === 0) return;
+  await tx.run(
+    `WITH updated AS (
+       UPDATE jobs SET status = derived.status, completed_at = derived.completed_at
+       FROM unnest($1::uuid[], $2::text[], $3::timestamptz[]) WITH ORDINALITY AS derived (id, status, completed_at)
+       WHERE jobs.id = derived.id RETURNING jobs.id, ordinality
+     )
+     UPDATE record_changes SET stamp = $4 + ordinality FROM updated WHERE record_changes.id = updated.id`,
+    [jobs.map((job) => job.id), jobs.map((job) => job.status), jobs.map((job) => job.completedAt), counter.lastStamp],
+  );
+  counter.lastStamp += jobs.length;
 }
