@@ -48,9 +48,11 @@ export function tablesOn(statements, columns) {
     if (rows.length === 0) return;
     const table = tableOf(name);
     const each = (format) => columns[table].map(({ name, field }) => format(`"${name}"`, field)).join(", ");
+    // Each row is parsed once into JSONB. Reading each column from its JSON text takes almost twice as long.
     await run(
-      `INSERT INTO ${table} (${each((column) => column)})
-       SELECT ${each((_, field) => `value ->> '${field}'`)} FROM json_each(?) WHERE true
+      `WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+       INSERT INTO ${table} (${each((column) => column)})
+       SELECT ${each((_, field) => `fields ->> '$.${field}'`)} FROM input WHERE true
        ON CONFLICT (id) DO UPDATE SET ${each((column) => `${column} = excluded.${column}`)}`,
       [rows],
     );
