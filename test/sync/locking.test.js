@@ -58,9 +58,9 @@ test("the transaction that holds the lock has an idle timeout", async () => {
 });
 
 test("a batch of 100 ops takes as many statements as a batch of 1", async (t) => {
-  const { phone, assignJob } = await createScenario(t, server);
   const { transaction } = server.db;
   async function countStatements(opCount) {
+    const { phone, assignJob } = await createScenario(t, server);
     const job = await assignJob();
     let statementCount = 0;
     const spy = t.mock.method(server.db, "transaction", (work, options) =>

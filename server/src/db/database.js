@@ -23,8 +23,8 @@ export const isDatabaseUnavailable = ({ code, message, syscall }) =>
   syscall === "connect" || UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 
 function queriesOn(client) {
-  async function all(sql, params) {
-    const { rows, fields } = await client.query({ text: sql, values: params, rowMode: "array" });
+  async function all(sql, params, { statementName } = {}) {
+    const { rows, fields } = await client.query({ name: statementName, text: sql, values: params, rowMode: "array" });
     const names = fields.map((field) => toFieldName(field.name));
     return rows.map((values) => {
       const row = {};
@@ -34,12 +34,15 @@ function queriesOn(client) {
   }
   return {
     all,
-    get: async (sql, params) => (await all(sql, params))[0] ?? null,
+    get: async (sql, params, options) => (await all(sql, params, options))[0] ?? null,
     run: async (sql, params) => (await client.query(sql, params)).rowCount,
   };
 }
 
-/** `all` and `get` give rows with camelCase keys; `run` gives the number of rows changed. */
+/**
+ * `all` and `get` give rows with camelCase keys; `run` gives the number of rows changed. With a `statementName`, each
+ * connection prepares the SQL once. Name no lookup: its cached plan can keep scanning a table that has since grown.
+ */
 export function connectDatabase({ url, poolSize, log }) {
   const pool = createPool({ url, poolSize, log, types });
 

@@ -52,10 +52,7 @@ async function columnsOf(tx, table) {
   return knownColumns.get(table);
 }
 
-/** Inserts or replaces whole rows in one statement. The table's columns decide which fields are kept. */
-export async function upsertRows(tx, companyId, table, records) {
-  if (records.length === 0) return;
-  const columnNames = await columnsOf(tx, table);
+function serializeRows(companyId, columnNames, records) {
   const fieldNames = columnNames.map(toFieldName);
   const rows = records.map((record) => {
     const row = {};
@@ -63,14 +60,33 @@ export async function upsertRows(tx, companyId, table, records) {
     row.company_id = companyId;
     return row;
   });
+  return JSON.stringify(rows);
+}
+
+function buildUpsert(table, columnNames, parameterNumber) {
   const columns = columnNames.map((name) => `"${name}"`);
-  const written = await tx.run(
-    `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(null::${table}, $1)
-     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}
-     WHERE ${table}.company_id = excluded.company_id`,
-    [JSON.stringify(rows)],
-  );
-  if (written !== rows.length) throw new Error(`An id in ${table} belongs to another company`);
+  return `INSERT INTO ${table} (${columns})
+    SELECT ${columns} FROM json_populate_recordset(null::${table}, $${parameterNumber})
+    ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}
+    WHERE ${table}.company_id = excluded.company_id`;
+}
+
+/**
+ * Inserts or replaces whole rows of several tables in one statement. A table's columns decide which fields are kept.
+ * The statement is prepared, so `recordsByTable` must have the same keys in every call.
+ */
+export async function upsertRows(tx, companyId, recordsByTable) {
+  const [params, upserts, counts] = [[], [], []];
+  for (const [table, records] of Object.entries(recordsByTable)) {
+    const columnNames = await columnsOf(tx, table);
+    params.push(serializeRows(companyId, columnNames, records));
+    upserts.push(`written_${table} AS (${buildUpsert(table, columnNames, params.length)} RETURNING id)`);
+    counts.push(`(SELECT count(*) FROM written_${table})`);
+  }
+  const sql = `WITH ${upserts} SELECT ${counts.join(" + ")} AS row_count`;
+  const { rowCount } = await tx.get(sql, params, { statementName: "upsert_rows" });
+  const expected = Object.values(recordsByTable).flat().length;
+  if (rowCount !== expected) throw new Error(`Wrote ${rowCount} of ${expected} rows: an id belongs to another company`);
 }
 
 export async function deleteRows(tx, companyId, table, ids) {

@@ -24,24 +24,23 @@ function logEntryOf({ entity, record, before, writer }, stamp) {
 }
 
 /**
- * Stores and stamps `[{ entity, record, before, writer }]` with a statement for each table. `record` is a whole
- * record or a tombstone, `before` its latest logged change, and `writer` the account if a phone made the change.
+ * Stores and stamps `[{ entity, record, before, writer }]`. `record` is a whole record or a tombstone,
+ * `before` its latest logged change, and `writer` the account if a phone made the change.
  */
 export async function writeVersions(tx, companyId, counter, versions) {
+  if (versions.length === 0) return;
   const recordsOf = (entity) => versions.filter((version) => version.entity === entity).map(({ record }) => record);
   const jobs = versions.filter(({ entity, record }) => entity === "job" && isLive(record));
   const newJobs = jobs.filter(({ before }) => !isLive(before?.record)).map(({ record }) => record);
   await numberNewJobs(tx, companyId, counter, newJobs);
 
-  for (const entity of ENTITIES) {
-    await upsertRows(tx, companyId, RECORD_KINDS[entity].table, recordsOf(entity).filter(isLive));
-  }
+  const logEntries = versions.map((version) => logEntryOf(version, (counter.lastStamp += 1)));
+  const liveRecords = ENTITIES.map((entity) => [RECORD_KINDS[entity].table, recordsOf(entity).filter(isLive)]);
+  await upsertRows(tx, companyId, { ...Object.fromEntries(liveRecords), record_changes: logEntries });
   for (const entity of ENTITIES.toReversed()) {
     const ids = recordsOf(entity).flatMap((record) => (record.deleted ? record.id : []));
     await deleteRows(tx, companyId, RECORD_KINDS[entity].table, ids);
   }
-  const logEntries = versions.map((version) => logEntryOf(version, (counter.lastStamp += 1)));
-  await upsertRows(tx, companyId, "record_changes", logEntries);
 
   const assigned = jobs
     .filter(({ record, before }) => record.assignedUserId && record.assignedUserId !== before?.record.assignedUserId)
