@@ -35,6 +35,7 @@ export function createMasterDownload({ api, master, pageRows = PAGE_ROWS }) {
   let limit = pageRows;
   let controller = new AbortController();
   let nextDownload = null;
+  let announceTimer = null;
 
   // Downloads and restarts take turns.
   let lastTurn = master.position().then(
@@ -74,8 +75,13 @@ export function createMasterDownload({ api, master, pageRows = PAGE_ROWS }) {
 
   const hasWork = ({ version, cursor, isRecovering }) => version < wantedVersion || cursor || isRecovering;
 
+  function announceChanges() {
+    clearTimeout(announceTimer);
+    announceTimer = null;
+    master.announceChanges();
+  }
+
   async function download(signal) {
-    let announcedAt = 0;
     try {
       let position = await master.position();
       if (!hasWork(position)) return;
@@ -83,10 +89,7 @@ export function createMasterDownload({ api, master, pageRows = PAGE_ROWS }) {
       while (hasWork(position) && !signal.aborted) {
         position = await advance(position, signal);
         showProgress(position);
-        if (Date.now() - announcedAt > ANNOUNCE_EVERY_MS) {
-          announcedAt = Date.now();
-          master.announceChanges();
-        }
+        announceTimer ??= setTimeout(announceChanges, ANNOUNCE_EVERY_MS);
       }
       store.setState({ isRunning: false });
     } catch (error) {
@@ -94,7 +97,7 @@ export function createMasterDownload({ api, master, pageRows = PAGE_ROWS }) {
       if (problem !== error && !signal.aborted) log.error(error);
       store.setState({ isRunning: false, problem: signal.aborted ? null : problem });
     }
-    master.announceChanges();
+    announceChanges();
   }
 
   function stop() {

@@ -146,11 +146,28 @@ test("an answer that is no page moves nothing", async () => {
 test("stopping ends a download without a problem, and it can go on later", async () => {
   const { api, version, allPages, assertComplete } = await openStockedOffice();
   const { master, download, pages } = await openMasterPhone(api, { pageRows: PAGE_ROWS });
-  const unsubscribe = master.subscribe(() => download.stop());
+  const unsubscribe = download.subscribe(() => download.getState().received > 0 && download.stop());
   await download.catchUp(version);
   assert.deepEqual([pages.length, download.getState().problem], [1, null]);
   unsubscribe();
   await download.catchUp(version);
   assert.deepEqual(pages, allPages);
   await assertComplete(master);
+});
+
+test("screens are notified of saved articles while the next page is delayed", { timeout: 60_000 }, async () => {
+  const { api, version } = await openStockedOffice();
+  const { master, download, pages } = await openMasterPhone(api, { pageRows: PAGE_ROWS, intercept: delayPage });
+  const countArticles = () => pages.flatMap((page) => page.articles).length;
+  const notifiedArticleCount = new Promise((resolve) => {
+    master.subscribe(() => countArticles() > 0 && resolve(countArticles()));
+  });
+  async function delayPage(get) {
+    if (countArticles() > 0) await notifiedArticleCount;
+    return get();
+  }
+
+  await download.catchUp(version);
+
+  assert.equal(await notifiedArticleCount, PAGE_ROWS);
 });
